@@ -1,0 +1,21 @@
+import type { Alarm } from './alarm/contract';
+import type { TimerAlerts } from './alerts/contract';
+import type { Clock } from './clock/contract';
+import type { Haptics } from './haptics/contract';
+import type { KeepAwake } from './keep-awake/contract';
+import type { Lifecycle } from './lifecycle/contract';
+import type { Storage } from './storage/contract';
+
+/** All that the running app asks of the phone or browser. */
+export interface Device {
+  alarm: Alarm;
+  alerts: TimerAlerts;
+  clock: Clock;
+  haptics: Haptics;
+  keepAwake: KeepAwake;
+  lifecycle: Lifecycle;
+  storage: Storage;
+  newId(): string;
+  /** In [0, 1). */
+  random(): number;
+}
