@@ -1,0 +1,105 @@
+import * as Notifications from 'expo-notifications';
+import { Linking, Platform } from 'react-native';
+
+import { hasAudioModule } from '../alarm/audio-module';
+import { ANDROID_BUZZES } from '../alarm/buzzes';
+import { ALARM_SOUND, channelId, setChannels } from './channels';
+import type { AlertAccess, RoundAlert, TimerAlerts } from './contract';
+
+const ALERT_ID = 'round-over';
+const SILENT_SOUND = 'silence.wav';
+/** iOS rejects a date that has passed by the time the call arrives. */
+const MIN_LEAD_MS = 2000;
+
+// On screen the app rings by itself, and by default the notification would ring over it.
+// Without the audio module (Expo Go) the notification is the only sound, so it is let through.
+Notifications.setNotificationHandler({
+  async handleNotification() {
+    const show = !hasAudioModule();
+    return {
+      shouldShowBanner: show,
+      shouldShowList: show,
+      shouldPlaySound: show,
+      shouldSetBadge: false,
+    };
+  },
+});
+
+function signalsOf({ sound, vibrate }: RoundAlert): Notifications.NotificationContentInput {
+  if (Platform.OS === 'android') {
+    return {
+      sound: sound && ALARM_SOUND,
+      // With no sound and no pattern, Android silences the notification whatever its channel says.
+      ...(vibrate && { vibrate: ANDROID_BUZZES }),
+      priority: Notifications.AndroidNotificationPriority.MAX,
+    };
+  }
+  // iOS vibrates only for a notification that has a sound.
+  const mutedSound = vibrate && SILENT_SOUND;
+  return { sound: sound ? ALARM_SOUND : mutedSound, interruptionLevel: 'timeSensitive' };
+}
+
+async function cancel(): Promise<void> {
+  await Notifications.cancelScheduledNotificationAsync(ALERT_ID);
+  await Notifications.dismissNotificationAsync(ALERT_ID);
+}
+
+async function schedule(alert: RoundAlert): Promise<void> {
+  await cancel();
+  if (Platform.OS === 'android') await setChannels(alert.channelNames);
+
+  // iOS drops the fraction of a second, which would ring before the clock shows zero.
+  const date = Math.ceil(alert.at / 1000) * 1000;
+  if (date - Date.now() < MIN_LEAD_MS) return;
+
+  await Notifications.scheduleNotificationAsync({
+    identifier: ALERT_ID,
+    content: { title: alert.title, body: alert.body, ...signalsOf(alert) },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date,
+      channelId: channelId(alert),
+      // Battery savers defer every other kind of alarm.
+      delivery: 'alarmClock',
+    },
+  });
+}
+
+async function accessOf(
+  permission: Notifications.NotificationPermissionsStatus,
+): Promise<AlertAccess> {
+  // Android 13+ reports the status `denied` before it has ever asked, so the status is no guide.
+  if (!permission.granted) return permission.canAskAgain ? 'unasked' : 'refused';
+  const exactAlarms = await Notifications.getExactAlarmPermissionsAsync();
+  return exactAlarms.granted ? 'granted' : 'inexact';
+}
+
+// Each change takes several native calls. If two interleaved, a quick start and pause could end
+// with the alert still scheduled, so they run one after the other.
+let lastChange: Promise<unknown> = Promise.resolve();
+function inTurn(change: () => Promise<void>): Promise<void> {
+  const result = lastChange.then(change);
+  lastChange = result.catch(() => {});
+  return result;
+}
+
+export const alerts: TimerAlerts = {
+  schedule: (alert) => inTurn(() => schedule(alert)),
+  cancel: () => inTurn(cancel),
+  access: async () => accessOf(await Notifications.getPermissionsAsync()),
+
+  async request(channelNames) {
+    // Android shows its prompt only once a channel exists.
+    if (Platform.OS === 'android') await setChannels(channelNames);
+    const permission = await Notifications.requestPermissionsAsync({
+      ios: { allowAlert: true, allowSound: true, allowBadge: false },
+    });
+    // Android would allow a second prompt after a first no, but the player has answered.
+    return permission.granted ? accessOf(permission) : 'refused';
+  },
+
+  async openSettings(access) {
+    if (access === 'inexact') await Notifications.requestExactAlarmPermissionsAsync();
+    else await Linking.openSettings();
+  },
+};

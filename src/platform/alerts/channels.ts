@@ -1,0 +1,48 @@
+import {
+  AndroidAudioContentType,
+  AndroidAudioUsage,
+  AndroidImportance,
+  AndroidNotificationVisibility,
+  setNotificationChannelAsync,
+} from 'expo-notifications';
+
+import { ANDROID_BUZZES } from '../alarm/buzzes';
+import type { RoundAlert } from './contract';
+
+export const ALARM_SOUND = 'round_over.wav';
+
+type Kind = keyof RoundAlert['channelNames'];
+type Signals = Pick<RoundAlert, 'sound' | 'vibrate'>;
+
+// On Android, sound and vibration belong to the channel, so each pair of settings has its own.
+const CHANNELS: [Kind, Signals][] = [
+  ['both', { sound: true, vibrate: true }],
+  ['sound', { sound: true, vibrate: false }],
+  ['vibrate', { sound: false, vibrate: true }],
+  ['silent', { sound: false, vibrate: false }],
+];
+
+/** Android freezes all but a channel's name at creation: any other change needs a new `v`. */
+export function channelId({ sound, vibrate }: Signals): string {
+  return `round-v1-${sound ? 'sound' : 'mute'}-${vibrate ? 'vibrate' : 'still'}`;
+}
+
+/** Creates the channels, or renames them after a change of language. */
+export async function setChannels(names: RoundAlert['channelNames']): Promise<void> {
+  for (const [kind, signals] of CHANNELS) {
+    await setNotificationChannelAsync(channelId(signals), {
+      name: names[kind],
+      importance: AndroidImportance.HIGH,
+      lockscreenVisibility: AndroidNotificationVisibility.PUBLIC,
+      showBadge: false,
+      // An omitted sound means the default one; only null is silent.
+      sound: signals.sound ? ALARM_SOUND : null,
+      audioAttributes: {
+        usage: AndroidAudioUsage.ALARM,
+        contentType: AndroidAudioContentType.SONIFICATION,
+      },
+      enableVibrate: signals.vibrate,
+      ...(signals.vibrate && { vibrationPattern: ANDROID_BUZZES }),
+    });
+  }
+}

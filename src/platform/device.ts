@@ -1,0 +1,23 @@
+import { randomUUID } from 'expo-crypto';
+
+import { alarm } from './alarm/alarm';
+import { alerts } from './alerts/alerts';
+import { clock } from './clock/clock';
+import type { Device } from './contract';
+import { haptics } from './haptics/haptics';
+import { keepAwake } from './keep-awake/keep-awake';
+import { lifecycle } from './lifecycle/lifecycle';
+import { storage } from './storage/storage';
+
+/** The real phone or browser. In the web build, a `.web.ts` file replaces its namesake. */
+export const device: Device = {
+  alarm,
+  alerts,
+  clock,
+  haptics,
+  keepAwake,
+  lifecycle,
+  storage,
+  newId: () => randomUUID(),
+  random: () => Math.random(),
+};
