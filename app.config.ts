@@ -1,13 +1,117 @@
-import type { ExpoConfig } from 'expo/config';
+// app.json holds the publisher's part: names, store identifiers and whatever `eas init` adds.
+import type { ConfigContext, ExpoConfig } from 'expo/config';
 
-const config: ExpoConfig = {
-  name: 'Life Counter',
-  slug: 'card-game-life-counter',
-  version: '1.0.0',
+import { description, version } from './package.json';
+
+const GROUND = { dark: '#0E1013', light: '#F3F4F6' };
+const ICONS = './assets/icons';
+const LANGUAGES = ['en', 'de'];
+
+/** Expo's template, Firebase Messaging and a badge library ask for these. The app uses none. */
+const UNUSED_PERMISSIONS = [
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'android.permission.WAKE_LOCK',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+/** Without these a development build cannot reach Metro. Every other build blocks them. */
+const DEVELOPMENT_PERMISSIONS = [
+  'android.permission.INTERNET',
+  'android.permission.ACCESS_NETWORK_STATE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+];
+
+const isDevelopmentBuild = process.env.APP_VARIANT === 'development';
+
+export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
+  ...config,
+  description,
+  version,
   scheme: 'lifecounter',
+  // A phone that lies flat between two players would otherwise turn at every nudge.
+  orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  web: { output: 'single' },
-  plugins: [['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }]],
-};
+  icon: `${ICONS}/icon.png`,
 
-export default config;
+  ios: {
+    ...config.ios,
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    // Lets the end of the round through a Focus mode.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
+
+  android: {
+    ...config.android,
+    adaptiveIcon: {
+      foregroundImage: `${ICONS}/adaptive.png`,
+      monochromeImage: `${ICONS}/monochrome.png`,
+      backgroundColor: GROUND.dark,
+    },
+    // Expo's default copies the database to the player's Google Drive.
+    allowBackup: false,
+    // Without the exact alarm, Android may deliver the end of the round an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.VIBRATE'],
+    blockedPermissions: isDevelopmentBuild
+      ? UNUSED_PERMISSIONS
+      : [...UNUSED_PERMISSIONS, ...DEVELOPMENT_PERMISSIONS],
+  },
+
+  web: { output: 'single', description },
+  experiments: { baseUrl: process.env.BASE_PATH },
+
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
+    ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
+    ['expo-localization', { supportedLocales: LANGUAGES }],
+    [
+      'expo-splash-screen',
+      {
+        image: `${ICONS}/splash.png`,
+        imageWidth: 128,
+        backgroundColor: GROUND.light,
+        dark: { image: `${ICONS}/splash.png`, backgroundColor: GROUND.dark },
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: `${ICONS}/notification.png`,
+        color: '#FFD426',
+        sounds: ['./assets/sounds/round_over.wav', './assets/sounds/silence.wav'],
+        enableRemoteNotifications: false,
+      },
+    ],
+    [
+      'react-native-audio-api',
+      {
+        // The defaults are a music player's: background audio and a foreground service.
+        iosBackgroundMode: false,
+        androidForegroundService: false,
+        androidPermissions: [],
+        // Otherwise the build downloads codec binaries, with no checksum, that a WAV never needs.
+        disableFFmpeg: true,
+        disableStaticExternalLibs: true,
+        // The library links the microphone API, and Apple rejects such an upload without this text.
+        iosMicrophonePermission: 'This app only plays an alarm. It never uses the microphone.',
+      },
+    ],
+  ],
+});

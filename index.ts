@@ -1,1 +1,2 @@
+import './src/platform/offline/register';
 import 'expo-router/entry';

@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// The app's version is compiled into the web bundle, and Metro would reuse the old one.
+config.cacheVersion = require('./package.json').version;
+
 // SQLite is WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 

@@ -1,16 +1,43 @@
 // Writes the web app to dist/, or to the folder given as the first argument.
-import { cpSync, globSync } from 'node:fs';
-import { join, sep } from 'node:path';
+// BASE_PATH=/life builds it for https://example.org/life/.
+import { cpSync, globSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
+import { join, posix, sep } from 'node:path';
 
-import { OFFLINE, runExpo } from './expo-cli';
+import { runExpo } from './expo-cli';
+import { writeServiceWorker } from './service-worker';
 
 const output = process.argv[2] ?? 'dist';
+const page = join(output, 'index.html');
+
+/** Empty, or with a leading slash and no trailing one, however it was typed. */
+const basePath = posix.join('/', process.env.BASE_PATH ?? '', '/').slice(0, -1);
+
+function rewrite(file: string, change: (text: string) => string): void {
+  writeFileSync(file, change(readFileSync(file, 'utf8')));
+}
+
+/** Expo prefixes the links that it writes, but not those of public/index.html. */
+function prefixPublicLinks(): void {
+  rewrite(page, (html) =>
+    html.replace(/href="(?=\/(manifest\.json|icons\/[^/]+)")/g, `$&${basePath}`),
+  );
+}
+
+/** Git and several static hosts skip any folder called node_modules, and SQLite is in there. */
+function renameLibraryAssets(): void {
+  renameSync(join(output, 'assets/node_modules'), join(output, 'assets/libraries'));
+  for (const script of globSync('_expo/**/*.js', { cwd: output })) {
+    rewrite(join(output, script), (code) =>
+      code.replaceAll('/assets/node_modules/', '/assets/libraries/'),
+    );
+  }
+}
 
 /** `(tabs)/stats.tsx` is the route `stats`. */
 function routes(): string[] {
   return globSync('**/*.tsx', { cwd: 'src/app' })
-    .filter((file) => !/(^|[\\/])[_+]|\.test\./.test(file))
     .map((file) => file.replace(/(\.web)?\.tsx$/, '').split(sep))
+    .filter((segments) => !segments.some((name) => /^[_+]/.test(name)))
     .map((segments) => segments.filter((name) => name !== 'index' && !name.startsWith('(')))
     .map((segments) => segments.join('/'))
     .filter((route) => route !== '');
@@ -18,10 +45,15 @@ function routes(): string[] {
 
 /** A plain static server has no fallback page, so each route gets a copy of its own. */
 function writeRoutePages(): void {
-  for (const route of routes()) {
-    cpSync(join(output, 'index.html'), join(output, route, 'index.html'));
-  }
+  for (const route of routes()) cpSync(page, join(output, route, 'index.html'));
+  cpSync(page, join(output, '404.html'));
 }
 
-runExpo(['export', '--platform', 'web', '--output-dir', output], OFFLINE);
+runExpo(['export', '--platform', 'web', '--output-dir', output], { BASE_PATH: basePath });
+rmSync(join(output, 'metadata.json'));
+prefixPublicLinks();
+renameLibraryAssets();
 writeRoutePages();
+// Without this file, GitHub Pages leaves out the folder _expo.
+writeFileSync(join(output, '.nojekyll'), '');
+void writeServiceWorker(output);

@@ -1,35 +1,66 @@
-import { openDatabaseAsync } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { Storage } from './contract';
 import { DATABASE_NAME } from './database-name';
+import { holdTabLock } from './tab-lock';
 
+// The log commits in less than half the time of a rollback journal. A browser has no shared
+// memory for its index, so it needs the exclusive mode, set first. Temporary tables stay in memory
+// because the browser's pool holds only six files. The cache is a ceiling in KiB that only a large
+// import reaches.
 const PRAGMAS = `
   PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA journal_size_limit = 4194304;
-  PRAGMA cache_size = -131072;
   PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -131072;
 `;
 
-function holdLock(onBusy: () => void): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const notice = setTimeout(onBusy, 500);
-    navigator.locks
-      .request(DATABASE_NAME, () => {
-        clearTimeout(notice);
-        resolve();
-        return new Promise(() => {});
-      })
-      .catch(reject);
-  });
+const RETRY_MS = 100;
+const RETRIES = 50;
+
+const leaving = new AbortController();
+
+// A page in the back/forward cache keeps its worker, and the worker keeps the files, locking out
+// every other tab. expo-sqlite cannot end its worker, so the worker is caught as it is created.
+globalThis.Worker = class extends Worker {
+  constructor(url: string | URL, options?: WorkerOptions) {
+    super(url, options);
+    leaving.signal.addEventListener('abort', () => this.terminate());
+  }
+};
+addEventListener('pagehide', () => leaving.abort());
+
+// A restored page has no worker, and another tab may have changed the match meanwhile.
+addEventListener('pageshow', ({ persisted }) => {
+  if (persisted) location.reload();
+});
+
+/** The last tab's worker can hold the files for a moment after its lock is gone. */
+async function openOnceFree(): Promise<SQLiteDatabase> {
+  for (let retry = 0; retry < RETRIES; retry += 1) {
+    try {
+      return await openDatabaseAsync(DATABASE_NAME);
+    } catch {
+      await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+    }
+  }
+  return openDatabaseAsync(DATABASE_NAME);
 }
+
+/** Kept, so that opening again after a failure does not wait for this tab's own lock. */
+let tabLock: Promise<void> | undefined;
 
 export const storage: Storage = {
   async open(onBusy) {
-    await holdLock(onBusy);
-    const database = await openDatabaseAsync(DATABASE_NAME);
+    if (!isSecureContext) throw new Error('A browser stores data only on https or localhost.');
+    tabLock ??= holdTabLock(leaving.signal, onBusy);
+    await tabLock;
+
+    const database = await openOnceFree();
     await database.execAsync(PRAGMAS);
+    // Otherwise the browser may delete the database when the disk runs low. It is free to refuse.
     void navigator.storage.persist();
     return database;
   },
