@@ -48,9 +48,10 @@ async function schedule(alert: RoundAlert): Promise<void> {
   await cancel();
   if (Platform.OS === 'android') await setChannels(alert.channelNames);
 
+  if (alert.at <= Date.now()) return;
+  const earliest = Math.max(alert.at, Date.now() + MIN_LEAD_MS);
   // iOS drops the fraction of a second, which would ring before the clock shows zero.
-  const date = Math.ceil(alert.at / 1000) * 1000;
-  if (date - Date.now() < MIN_LEAD_MS) return;
+  const date = Math.ceil(earliest / 1000) * 1000;
 
   await Notifications.scheduleNotificationAsync({
     identifier: ALERT_ID,
