@@ -1,0 +1,35 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import { serve } from '../../scripts/serve';
+
+/** Serves the production build, and fails a test in which the page throws. */
+export const test = base.extend<{ noPageErrors: void }, { site: string }>({
+  site: [
+    async ({ playwright: _ }, provide) => {
+      const server = await serve('dist');
+      await provide(server.url);
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+  baseURL: ({ site }, provide) => provide(site),
+  noPageErrors: [
+    async ({ context }, provide) => {
+      const errors: string[] = [];
+      context.on('weberror', (error) => errors.push(error.error().message));
+      await provide();
+      expect(errors).toEqual([]);
+    },
+    { auto: true },
+  ],
+});
+
+export { expect };
+
+/** Screens behind the one in front stay in the page, hidden. */
+export const shown = (page: Page, testID: string) =>
+  page.getByTestId(testID).filter({ visible: true });
+
+/** Taps each in turn. */
+export async function tap(page: Page, ...testIDs: string[]) {
+  for (const testID of testIDs) await shown(page, testID).tap();
+}

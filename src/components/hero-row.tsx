@@ -1,0 +1,41 @@
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { lifeIn, printedLife, type Hero } from '@/domain/hero';
+import { Icon } from '@/ui/icon';
+import { Row, type RowProps } from '@/ui/row';
+import { Inline } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { HeroMark } from './hero-mark';
+import { useHeroText } from './hero-text';
+
+interface Props extends Pick<RowProps, 'onPress' | 'leads' | 'testID'> {
+  hero: Hero;
+  formatId?: string;
+}
+
+/** Full name, class and life, since several heroes share a name. */
+export function HeroRow({ hero, formatId, ...row }: Props): ReactNode {
+  const { t } = useTranslation();
+  const classes = useHeroText().classes(hero);
+  const life = (formatId === undefined ? null : lifeIn(hero, formatId)) ?? printedLife(hero);
+  const label = [hero.name, classes, life && t('terms.life', { life })].filter(Boolean).join(', ');
+
+  return (
+    <Row
+      {...row}
+      aria-label={row.onPress && label}
+      title={hero.name}
+      detail={classes}
+      leading={<HeroMark hero={hero} />}
+      trailing={
+        life !== null && (
+          <Inline gap="xs">
+            <Icon glyph={Heart} size={14} tone="muted" />
+            <Text variant="figure">{life}</Text>
+          </Inline>
+        )
+      }
+    />
+  );
+}

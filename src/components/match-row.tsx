@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import type { MatchSummary } from '@/domain/match';
+import { matchOutcome, played, recordText } from '@/domain/results';
+import { useFormats } from '@/i18n/formats';
+import { useFormat, useHero } from '@/services/live';
+import { useRowStyles } from '@/ui/row';
+import { Inline, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { Touchable } from '@/ui/touchable';
+import { HeroMark } from './hero-mark';
+import { useHeroText } from './hero-text';
+import { OutcomeMark } from './outcome';
+
+interface Props {
+  match: MatchSummary;
+  /** What the list around it already says. */
+  omit?: 'date' | 'event';
+}
+
+/** A finished match in a list. It opens Match detail. */
+export const MatchRow = memo(function MatchRow({ match, omit }: Props): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const heroText = useHeroText();
+  const { row } = useRowStyles();
+  const mine = useHero(match.myHeroId);
+  const theirs = useHero(match.oppHeroId);
+  const format = useFormat(match.formatId);
+  const outcome = matchOutcome(match);
+
+  const rival = theirs?.name ?? match.oppName ?? heroText.name(null);
+  const title = match.bye ? t('terms.bye') : t('terms.versus', { name: rival });
+  const players = [mine?.name, theirs && match.oppName].filter(Boolean).join(' · ');
+  const setting = [
+    omit !== 'event' && match.eventName,
+    match.round && t('terms.round', { round: match.round }),
+    (omit === 'event' || !match.eventName) && format?.name,
+    omit === undefined && formats.date(match.startedAt),
+  ];
+  const context = setting.filter(Boolean).join(' · ');
+  const score = played(match) > 1 && recordText(match);
+  const spoken = [outcome && t(`outcomes.${outcome}`), score, title, players, context];
+
+  return (
+    <Touchable
+      testID="match-row"
+      aria-label={spoken.filter(Boolean).join(', ')}
+      style={row}
+      onPress={() => router.navigate({ pathname: '/match-detail', params: { id: match.id } })}
+    >
+      <Inline style={styles.marks}>
+        <HeroMark hero={mine} size={30} />
+        <HeroMark hero={theirs} size={30} />
+      </Inline>
+      <Stack grow>
+        <Text variant="strong" numberOfLines={1}>
+          {title}
+        </Text>
+        {[players, context].filter(Boolean).map((line, index) => (
+          <Text key={index} variant="caption" tone="muted" numberOfLines={1}>
+            {line}
+          </Text>
+        ))}
+      </Stack>
+      <Stack style={styles.result}>
+        <OutcomeMark outcome={outcome} />
+        {score && (
+          <Text variant="micro" tone="muted">
+            {score}
+          </Text>
+        )}
+      </Stack>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  marks: { gap: 0, marginRight: -4 },
+  result: { alignItems: 'center', gap: 2 },
+});

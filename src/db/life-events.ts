@@ -1,0 +1,24 @@
+import type { LifeEvent } from '@/domain/life';
+import { flag, type Db } from './schema';
+
+export async function insertLifeEvent(
+  db: Db,
+  gameKey: number,
+  id: string,
+  event: LifeEvent,
+): Promise<void> {
+  await db
+    .insertInto('lifeEvents')
+    .values({ ...event, gameKey, id, undone: flag(event.undone) })
+    .execute();
+}
+
+export async function markUndone(db: Db, gameKey: number, events: LifeEvent[]): Promise<void> {
+  const seqs = events.map((event) => event.seq);
+  await db
+    .updateTable('lifeEvents')
+    .set({ undone: 1 })
+    .where('gameKey', '=', gameKey)
+    .where('seq', 'in', seqs)
+    .execute();
+}

@@ -1,0 +1,29 @@
+import type { Day } from './days';
+import type { Side } from './results';
+
+/**
+ * Which finished matches History, Stats and the CSV export cover. An absent field is no
+ * condition; null asks for matches where the value is unknown.
+ */
+export interface MatchFilter {
+  myHeroId?: string | null;
+  oppHeroId?: string | null;
+  oppClass?: string;
+  /** Any spelling of the person. */
+  oppName?: string | null;
+  formatId?: string;
+  eventId?: string;
+  /** Event play, or casual play. */
+  inEvent?: boolean;
+  /** Matches with a game in which this side went first. */
+  firstPlayer?: Side;
+  /** Whole local days, both included. */
+  from?: Day;
+  to?: Day;
+  /** Text in the note of the match or of one of its games. */
+  search?: string;
+}
+
+export function isFiltered(filter: MatchFilter): boolean {
+  return Object.values(filter).some((value) => value !== undefined && value !== '');
+}

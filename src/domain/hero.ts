@@ -1,0 +1,81 @@
+import { fold, matcher } from './text';
+
+export const HERO_CLASSES = [
+  'Adjudicator',
+  'Assassin',
+  'Bard',
+  'Brute',
+  'Guardian',
+  'Illusionist',
+  'Mechanologist',
+  'Merchant',
+  'Necromancer',
+  'Ninja',
+  'Pirate',
+  'Ranger',
+  'Runeblade',
+  'Shapeshifter',
+  'Thief',
+  'Warrior',
+  'Wizard',
+] as const;
+
+export type HeroClass = (typeof HERO_CLASSES)[number];
+
+export interface Hero {
+  id: string;
+  name: string;
+  /** None, one or two. An imported hero may have a class that is not in `HERO_CLASSES`. */
+  classes: string[];
+  lifeByFormat: Record<string, number>;
+  builtIn: boolean;
+}
+
+export function isKnownClass(name: string): name is HeroClass {
+  return (HERO_CLASSES as readonly string[]).includes(name);
+}
+
+/** Reads the stored form, in which a slash joins two classes. */
+export function splitClasses(heroClass: string): string[] {
+  return heroClass.split('/').filter(Boolean);
+}
+
+/** Null when the hero does not suit the format, and the player has to be asked. */
+export function lifeIn(hero: Hero, formatId: string): number | null {
+  return Object.hasOwn(hero.lifeByFormat, formatId) ? (hero.lifeByFormat[formatId] ?? null) : null;
+}
+
+/** A catalog hero has the same life in every format that suits it. */
+export function printedLife(hero: Hero): number | null {
+  return Object.values(hero.lifeByFormat)[0] ?? null;
+}
+
+/**
+ * Heroes whose name or class holds every word of the query, in their given order, except that
+ * names which start with the query come first: "ira" finds Ira before the Pirates.
+ */
+export function searchHeroes(
+  heroes: Hero[],
+  query: string,
+  classText: (hero: Hero) => string = () => '',
+): Hero[] {
+  const matches = matcher(query);
+  const start = fold(query).trim();
+  const found = heroes.filter((hero) => matches(`${hero.name} ${classText(hero)}`));
+  const leads = (hero: Hero): boolean => fold(hero.name).startsWith(start);
+  return [...found.filter(leads), ...found.filter((hero) => !leads(hero))];
+}
+
+export interface HeroGroups {
+  recent: Hero[];
+  suited: Hero[];
+  others: Hero[];
+}
+
+/** The order of a hero picker. A format only ever orders the list; it never blocks a pick. */
+export function groupHeroes(heroes: Hero[], recentIds: string[], formatId?: string): HeroGroups {
+  const suits = (hero: Hero): boolean => formatId === undefined || lifeIn(hero, formatId) !== null;
+  const recent = recentIds.flatMap((id) => heroes.filter((hero) => hero.id === id && suits(hero)));
+  const rest = heroes.filter((hero) => !recent.includes(hero));
+  return { recent, suited: rest.filter(suits), others: rest.filter((hero) => !suits(hero)) };
+}

@@ -1,0 +1,29 @@
+import { removeCounters } from '@/db/counters';
+import { updateGame } from '@/db/matches';
+import { flag, type Db, type Flag } from '@/db/schema';
+import type { Game } from '@/domain/match';
+import type { Table } from '@/domain/table';
+import { isUntouched, observe, type Timer } from '@/domain/timer';
+
+/** Takes a two-player game off its table, and keeps the totals that statistics need. */
+export async function closeGame(
+  db: Db,
+  table: Table | null,
+  result: Pick<Game, 'outcome' | 'number'>,
+  now: number,
+): Promise<void> {
+  if (!table) return;
+  const [me, opp] = table.events.length > 0 ? table.seats : [];
+  await updateGame(db, table.gameKey, {
+    outcome: result.outcome,
+    number: result.number,
+    endedAt: now,
+    endLifeMe: me?.life ?? null,
+    endLifeOpp: opp?.life ?? null,
+  });
+  await removeCounters(db, table.gameKey);
+}
+
+export function wentToTime(timer: Timer | null, now: number): Flag | null {
+  return timer && !isUntouched(timer) ? flag(observe(timer, now).remainingMs <= 0) : null;
+}

@@ -1,0 +1,47 @@
+import { QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand';
+import { openDatabase } from '@/db/open';
+import { readSnapshot } from '@/db/snapshot';
+import type { MatchFilter } from '@/domain/filter';
+import type { Device } from '@/platform/contract';
+import type { LiveState } from './live';
+import type { Services } from './services';
+import { keepAlarm } from './timer/alarm';
+import { keepAlert } from './timer/alert';
+import { keepTime } from './timer/ticker';
+
+export { NewerDatabaseError } from '@/db/open';
+
+/** Opens the database and picks the round timer up where it was. */
+export async function openServices(device: Device, onBusy: () => void): Promise<Services> {
+  const [sqlite, alertAccess] = await Promise.all([
+    device.storage.open(onBusy),
+    // The database must open even on a phone whose notifications are broken.
+    device.alerts.access().catch(() => 'refused' as const),
+  ]);
+  const db = await openDatabase(sqlite);
+  const snapshot = await readSnapshot(db);
+
+  const services: Services = {
+    db,
+    device,
+    live: createStore<LiveState>(() => ({ ...snapshot, ringing: null, alertAccess })),
+    filter: createStore<MatchFilter>(() => ({})),
+    queries: new QueryClient({
+      defaultOptions: {
+        queries: {
+          networkMode: 'always',
+          retry: false,
+          staleTime: Infinity,
+          gcTime: Infinity,
+          throwOnError: true,
+        },
+      },
+    }),
+  };
+
+  keepAlarm(services);
+  await keepTime(services);
+  keepAlert(services);
+  return services;
+}

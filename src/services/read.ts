@@ -1,0 +1,18 @@
+import { keepPreviousData, useQuery, type QueryKey } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
+import type { Db } from '@/db/schema';
+import { useServices } from './services';
+
+/**
+ * The result of a query, kept current after every write; undefined until the first one arrives.
+ * A covered screen does not read, so nothing queues in front of a tap. A failure is thrown.
+ */
+export function useRead<Value>(key: QueryKey, read: (db: Db) => Promise<Value>): Value | undefined {
+  const { db } = useServices();
+  return useQuery({
+    queryKey: key,
+    queryFn: () => read(db),
+    subscribed: useIsFocused(),
+    placeholderData: keepPreviousData,
+  }).data;
+}

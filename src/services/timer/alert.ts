@@ -1,0 +1,72 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { deadline } from '@/domain/timer';
+import { i18n } from '@/i18n/i18n';
+import type { RoundAlert } from '@/platform/alerts/contract';
+import { runningTimer, type LiveState } from '../live';
+import type { Services } from '../services';
+
+function channelNames(): RoundAlert['channelNames'] {
+  return i18n.t('timer.channels', { returnObjects: true });
+}
+
+function wantedAlert(state: LiveState): RoundAlert | null {
+  const timer = runningTimer(state)?.timer;
+  const at = timer && deadline(timer);
+  if (typeof at !== 'number' || timer?.alarmFired) return null;
+  return {
+    at,
+    title: i18n.t('timer.timeIsUp'),
+    body: i18n.t('timer.reminder'),
+    sound: state.settings.sound,
+    vibrate: state.settings.vibrate,
+    channelNames: channelNames(),
+  };
+}
+
+/** Shows the system's prompt, unless it was answered before. */
+export async function askForAlerts({ device, live }: Services): Promise<void> {
+  if (live.getState().alertAccess !== 'unasked') return;
+  const answer = await device.alerts.request(channelNames());
+  live.setState({ alertAccess: answer === 'unasked' ? 'refused' : answer });
+}
+
+/** Keeps the one scheduled notification in step with the timer, the settings and the language. */
+export function keepAlert({ device, live }: Services): void {
+  const { alerts, lifecycle } = device;
+  // Undefined when the system's state is unknown, as at launch or after a failure.
+  let scheduled: RoundAlert | null | undefined;
+  let queue = Promise.resolve();
+
+  function reconcile(): void {
+    const state = live.getState();
+    // At the deadline the notification may be the alarm. Cancelling it would cut it short.
+    const isSounding = state.ringing !== null || !lifecycle.isActive();
+    if (isSounding && runningTimer(state)?.timer.alarmFired) return;
+
+    const wanted = replaceEqualDeep(scheduled, wantedAlert(state));
+    if (wanted === scheduled) return;
+    scheduled = wanted;
+    queue = queue
+      .then(() => (wanted ? alerts.schedule(wanted) : alerts.cancel()))
+      .catch((error: unknown) => {
+        scheduled = undefined;
+        console.warn(error);
+      });
+  }
+
+  live.subscribe((state, previous) => {
+    // The system does not upgrade a pending alarm when a permission is granted.
+    const accessChanged = state.alertAccess !== previous.alertAccess;
+    if (accessChanged) scheduled = undefined;
+    if (accessChanged || state.tables === previous.tables || state.timers !== previous.timers) {
+      reconcile();
+    }
+  });
+  i18n.on('languageChanged', reconcile);
+  lifecycle.subscribe((active) => {
+    if (!active) return;
+    reconcile();
+    alerts.access().then((alertAccess) => live.setState({ alertAccess }), console.warn);
+  });
+  reconcile();
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type Glyph } from './icon';
+import { Slant } from './slant';
+import { Stack } from './stack';
+import { Text } from './text';
+import { SPACE, useColors } from './theme';
+
+interface Props {
+  icon: Glyph;
+  title: string;
+  message?: string;
+  /** The button that leads somewhere. */
+  children?: ReactNode;
+  /** Where its title is the only heading of the screen. */
+  level?: 1;
+  testID?: string;
+}
+
+export function EmptyState({ icon, title, message, children, level, testID }: Props): ReactNode {
+  const colors = useColors();
+  return (
+    <Stack gap="m" testID={testID} style={styles.empty}>
+      <Slant width={84} height={68} color={colors.raised}>
+        <Icon glyph={icon} size={32} tone="accentInk" />
+      </Slant>
+      <Text variant="heading" level={level} centered>
+        {title}
+      </Text>
+      {message ? (
+        <Text tone="muted" centered style={styles.message}>
+          {message}
+        </Text>
+      ) : null}
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.xxl },
+  message: { maxWidth: 360 },
+});

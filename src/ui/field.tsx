@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { Inline, Stack } from './stack';
+import { Text } from './text';
+import { RADIUS, SPACE, themed } from './theme';
+
+export interface FieldProps {
+  label: string;
+  error?: string;
+  /** Below the field, while there is no error. */
+  hint?: string;
+}
+
+/** The label above a control, and the message below it. */
+export function Field(props: FieldProps & { counter?: string; children: ReactNode }): ReactNode {
+  const { label, error, hint, counter, children } = props;
+  const message = error ?? hint;
+  return (
+    <Stack gap="xs">
+      <Inline>
+        <Stack grow>
+          <Text variant="label" tone="muted">
+            {label}
+          </Text>
+        </Stack>
+        {counter ? (
+          <Text variant="caption" tone={error ? 'bad' : 'muted'}>
+            {counter}
+          </Text>
+        ) : null}
+      </Inline>
+      {children}
+      {message ? (
+        <Text role={error ? 'alert' : undefined} variant="caption" tone={error ? 'bad' : 'muted'}>
+          {message}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+export const useFieldStyles = themed((colors) => ({
+  box: {
+    minHeight: 48,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: colors.edge,
+    backgroundColor: colors.surface,
+  },
+  invalid: { borderColor: colors.bad },
+}));

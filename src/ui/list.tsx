@@ -1,0 +1,48 @@
+import { LegendList } from '@legendapp/list/react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SIZE, SPACE } from './theme';
+
+interface Props<Item> {
+  items: Item[];
+  keyOf: (item: Item) => string;
+  render: (item: Item) => ReactNode;
+  /** Changing it starts the list afresh from the top, as for a new filter. */
+  dataKey?: string;
+  itemHeight?: number;
+  header?: ReactElement;
+  footer?: ReactElement;
+  empty?: ReactElement;
+  onEndReached?: () => void;
+}
+
+/** A list that draws only what is in sight. It needs a bounded height. */
+export function List<Item>(props: Props<Item>): ReactNode {
+  const { items, keyOf, render, dataKey, itemHeight = SIZE.row, header, footer, empty } = props;
+  return (
+    <LegendList
+      data={items}
+      dataKey={dataKey}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => render(item)}
+      // Rows follow whatever `render` has closed over.
+      extraData={render}
+      estimatedItemSize={itemHeight}
+      recycleItems={false}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
+      onEndReached={props.onEndReached}
+      onEndReachedThreshold={2}
+      keyboardShouldPersistTaps="handled"
+      style={styles.list}
+      contentContainerStyle={CONTENT}
+    />
+  );
+}
+
+const CONTENT = { paddingBottom: SPACE.xl };
+
+const styles = StyleSheet.create({
+  list: { flex: 1, minHeight: 0 },
+});

@@ -1,0 +1,51 @@
+/**
+ * Sheets are drawn over the navigator, in the app's own window. React Native's Modal would hide
+ * toasts on Android, and on iOS cannot be relied on to open while another one closes.
+ */
+import { useEffect, useEffectEvent, useId, useLayoutEffect, type ReactNode } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+import type { OverlayProps } from './overlay-props';
+
+const useLayers = create<Record<string, ReactNode>>(() => ({}));
+
+export function Overlay({ onClose, children }: OverlayProps): ReactNode {
+  const id = useId();
+  const close = useEffectEvent(onClose);
+
+  useLayoutEffect(() => useLayers.setState({ [id]: children }), [id, children]);
+  useLayoutEffect(() => () => useLayers.setState(({ [id]: _gone, ...rest }) => rest, true), [id]);
+
+  useEffect(() => {
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => back.remove();
+  }, []);
+
+  return null;
+}
+
+function Layer({ covered, children }: { covered: boolean; children: ReactNode }): ReactNode {
+  return (
+    <View aria-hidden={covered} collapsable={false} style={StyleSheet.absoluteFill}>
+      {children}
+    </View>
+  );
+}
+
+/** Goes around the navigator. Screen readers reach only the topmost layer. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  const layers = Object.entries(useLayers());
+  return (
+    <>
+      <Layer covered={layers.length > 0}>{children}</Layer>
+      {layers.map(([id, layer], index) => (
+        <Layer key={id} covered={index < layers.length - 1}>
+          {layer}
+        </Layer>
+      ))}
+    </>
+  );
+}

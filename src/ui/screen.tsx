@@ -1,0 +1,100 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { useGoBack } from './go-back';
+import { Stack } from './stack';
+import { Text } from './text';
+import { SIZE, SPACE, themed } from './theme';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** A tab has no way back, and the tab bar below it. */
+  tab?: boolean;
+  /** In place of leaving the screen. */
+  onBack?: () => void;
+  /** Icon buttons beside the title. */
+  actions?: ReactNode;
+  /** The main action. It stays under the thumb, and above the keyboard. */
+  footer?: ReactNode;
+  /** False when the content is a list that scrolls by itself. */
+  scroll?: boolean;
+  /** Runs from edge to edge, as rows do; other content goes in a `Stack` with `inset`. */
+  children?: ReactNode;
+  testID?: string;
+}
+
+export function Screen(props: Props): ReactNode {
+  const { title, subtitle, tab, onBack, actions, footer, scroll = true, children, testID } = props;
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const goBack = useGoBack();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const safe = { paddingTop: top, paddingLeft: left, paddingRight: right };
+
+  return (
+    <View
+      role="main"
+      testID={testID}
+      style={[styles.screen, safe, !tab && { paddingBottom: bottom }]}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        <View style={[styles.header, !tab && styles.headerWithBack]}>
+          {!tab && (
+            <IconButton
+              testID="back"
+              label={t('common.back')}
+              icon={ArrowLeft}
+              onPress={onBack ?? goBack}
+            />
+          )}
+          <Stack grow>
+            <Text variant="title" level={1} numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="caption" tone="muted" numberOfLines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </Stack>
+          {actions}
+        </View>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          <Stack grow>{children}</Stack>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  screen: { flex: 1, alignItems: 'center', backgroundColor: colors.ground },
+  column: { flex: 1, width: '100%', maxWidth: SIZE.content },
+  header: {
+    minHeight: 64,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingVertical: SPACE.s,
+    paddingLeft: SPACE.l,
+    paddingRight: SPACE.s,
+  },
+  headerWithBack: { paddingLeft: SPACE.xs },
+  content: { flexGrow: 1, gap: SPACE.xl, paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
+  footer: {
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.l,
+    paddingVertical: SPACE.m,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
+}));

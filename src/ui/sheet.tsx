@@ -1,0 +1,129 @@
+import { useIsFocused } from 'expo-router';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './button';
+import { Overlay } from './overlay';
+import { useReducedMotion } from './reduced-motion';
+import { Inline, Stack } from './stack';
+import { Text } from './text';
+import { RADIUS, SchemeContext, SPACE, themed, useScheme } from './theme';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Nearly the whole screen, for content that is a list and scrolls by itself. */
+  tall?: boolean;
+  /** Turned to the player across the table. */
+  flipped?: boolean;
+  footer?: ReactNode;
+  /** Runs from edge to edge, as in a `Screen`. */
+  children?: ReactNode;
+  testID?: string;
+}
+
+/** Open for as long as it is rendered and its screen is in front. */
+export function Sheet(props: Props): ReactNode {
+  const scheme = useScheme();
+  if (!useIsFocused()) return null;
+  return (
+    <Overlay label={props.title} onClose={props.onClose}>
+      <SchemeContext value={scheme}>
+        <Panel {...props} />
+      </SchemeContext>
+    </Overlay>
+  );
+}
+
+function useEntrance(): Animated.Value {
+  const [offset] = useState(() => new Animated.Value(SPACE.xxl));
+  const duration = useReducedMotion() ? 0 : 160;
+  useEffect(() => {
+    const useNativeDriver = Platform.OS !== 'web';
+    const easing = Easing.out(Easing.cubic);
+    const slide = Animated.timing(offset, { toValue: 0, duration, easing, useNativeDriver });
+    slide.start();
+    return () => slide.stop();
+  }, [offset, duration]);
+  return offset;
+}
+
+function Panel({ title, onClose, tall, flipped, footer, children, testID }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const translateY = useEntrance();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const [far, near] = flipped ? [bottom, top] : [top, bottom];
+  const side = Math.max(left, right);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+      <View
+        pointerEvents="box-none"
+        style={[
+          styles.frame,
+          { paddingTop: far + SPACE.l, paddingHorizontal: side },
+          flipped && styles.flipped,
+        ]}
+      >
+        <Animated.View
+          testID={testID}
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            tall && styles.tall,
+            { paddingBottom: near, transform: [{ translateY }] },
+          ]}
+        >
+          <Inline style={styles.header}>
+            <Text variant="title" level={2} numberOfLines={2} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton testID="close-sheet" label={t('common.close')} icon={X} onPress={onClose} />
+          </Inline>
+          {tall ? (
+            <Stack grow>{children}</Stack>
+          ) : (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+            </ScrollView>
+          )}
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  scrim: { flex: 1, overflow: 'hidden', backgroundColor: colors.scrim },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  flipped: { transform: [{ rotate: '180deg' }] },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+    backgroundColor: colors.ground,
+  },
+  tall: { flex: 1 },
+  header: { paddingLeft: SPACE.l, paddingRight: SPACE.xs, paddingVertical: SPACE.m },
+  title: { flex: 1 },
+  content: { gap: SPACE.l, paddingBottom: SPACE.l },
+  footer: { gap: SPACE.s, paddingHorizontal: SPACE.l, paddingTop: SPACE.s, paddingBottom: SPACE.m },
+}));

@@ -1,0 +1,68 @@
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Field, useFieldStyles, type FieldProps } from './field';
+import { TYPE } from './text';
+import { useColors, useScheme } from './theme';
+
+export interface InputProps extends Omit<TextInputProps, 'value' | 'onChangeText'> {
+  value: string;
+  onChangeText: (text: string) => void;
+  ref?: Ref<ComponentRef<typeof TextInput>>;
+}
+
+/** The bare box. */
+export function Input({ value, onChangeText, style, ...props }: InputProps): ReactNode {
+  const colors = useColors();
+  const box = useFieldStyles().box;
+  // In a phone's sheet a new `value` arrives one render late, and would make the cursor jump.
+  const [typed, setTyped] = useState({ text: value, over: value });
+  if (typed.over !== value) setTyped({ text: value, over: value });
+
+  return (
+    <TextInput
+      value={typed.text}
+      onChangeText={(text) => {
+        setTyped({ text, over: value });
+        onChangeText(text);
+      }}
+      placeholderTextColor={colors.muted}
+      keyboardAppearance={useScheme()}
+      maxFontSizeMultiplier={2}
+      style={[TYPE.body, box, { color: colors.text }, props.multiline && styles.multiline, style]}
+      {...props}
+    />
+  );
+}
+
+export interface TextFieldProps extends InputProps, FieldProps {
+  /** Shows a counter. Typing past it stays possible, so that a long paste is never cut. */
+  limit?: number;
+}
+
+export function TextField({
+  label,
+  error,
+  hint,
+  limit,
+  style,
+  ...input
+}: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const invalid = useFieldStyles().invalid;
+  const counter = limit ? t('common.counter', { length: input.value.length, limit }) : undefined;
+  return (
+    <Field label={label} error={error} hint={hint} counter={counter}>
+      <Input
+        aria-label={label}
+        aria-invalid={!!error}
+        style={[!!error && invalid, style]}
+        {...input}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 112, textAlignVertical: 'top' },
+});

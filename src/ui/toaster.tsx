@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { Toaster as SonnerToaster } from 'sonner-native';
+import { TYPE } from './text';
+import { RADIUS, useColors, useScheme } from './theme';
+
+export { toast as sonner } from 'sonner-native';
+
+export function Toaster(): ReactNode {
+  const colors = useColors();
+  return (
+    <SonnerToaster
+      position="top-center"
+      theme={useScheme()}
+      toastOptions={{
+        style: { backgroundColor: colors.raised, borderRadius: RADIUS.control },
+        titleStyle: { ...TYPE.body, color: colors.text },
+      }}
+    />
+  );
+}

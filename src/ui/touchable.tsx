@@ -1,0 +1,44 @@
+import { useRef, type ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+/** While a promise that it returns is pending, further presses are ignored. */
+export type Action = () => unknown;
+
+export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
+  onPress: Action;
+  style?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export function Touchable({ onPress, style, disabled, ...props }: TouchableProps): ReactNode {
+  const busy = useRef(false);
+
+  function press(): void {
+    if (busy.current) return;
+    const result = onPress();
+    if (!(result instanceof Promise)) return;
+    busy.current = true;
+    void result.finally(() => (busy.current = false));
+  }
+
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      onPress={press}
+      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
+});
