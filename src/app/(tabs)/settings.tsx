@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/components/missing-screen';
+export { SettingsScreen as default } from '@/features/settings/settings-screen';

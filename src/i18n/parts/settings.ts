@@ -1,3 +1,7 @@
-export const en = {};
+export const en = {
+  settings: { language: 'Language', systemLanguage: 'System' },
+};
 
-export const de: typeof en = {};
+export const de: typeof en = {
+  settings: { language: 'Sprache', systemLanguage: 'System' },
+};

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommand } from '@/components/use-command';
+import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { LANGUAGES } from '@/i18n/i18n';
+import { useLive } from '@/services/live';
+import { changeSettings } from '@/services/settings';
+import { Section } from '@/ui/section';
+import { Segmented } from '@/ui/segmented';
+import { Stack } from '@/ui/stack';
+
+export function LanguageSection(): ReactNode {
+  const { t } = useTranslation();
+  const run = useCommand();
+  const stored = useLive((state) => state.settings.language);
+
+  const system = { code: DEFAULT_SETTINGS.language, name: t('settings.systemLanguage') };
+  // A backup can name a language that this version lacks, and the app then follows the device.
+  const chosen = LANGUAGES.find(({ code }) => code === stored) ?? system;
+  const segments = [system, ...LANGUAGES].map(({ code, name }) => ({
+    value: code,
+    label: name,
+    testID: `language-${code}`,
+  }));
+
+  return (
+    <Section title={t('settings.language')}>
+      <Stack inset>
+        <Segmented
+          bare
+          label={t('settings.language')}
+          segments={segments}
+          value={chosen.code}
+          onChange={(language) => run((services) => changeSettings(services, { language }))}
+        />
+      </Stack>
+    </Section>
+  );
+}
