@@ -1,4 +1,4 @@
-import type { Day } from './days';
+import { dayOf, startOfDay, type Day } from './days';
 import type { Side } from './results';
 
 /**
@@ -26,4 +26,18 @@ export interface MatchFilter {
 
 export function isFiltered(filter: MatchFilter): boolean {
   return Object.values(filter).some((value) => value !== undefined && value !== '');
+}
+
+export const PERIODS = ['today', 'week', 'month', 'quarter', 'year'] as const;
+export type Period = (typeof PERIODS)[number];
+
+export type DayRange = Pick<MatchFilter, 'from' | 'to'>;
+
+const DAYS_IN = { today: 1, week: 7, month: 30, quarter: 90 };
+
+/** The last so many days including today, or the calendar year. */
+export function periodRange(period: Period, today: Day): DayRange {
+  if (period !== 'year') return { from: dayOf(startOfDay(today, 1 - DAYS_IN[period])), to: today };
+  const year = today.slice(0, 4);
+  return { from: `${year}-01-01`, to: `${year}-12-31` };
 }

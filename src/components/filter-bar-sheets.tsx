@@ -1,0 +1,147 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { startOfDay } from '@/domain/days';
+import type { MatchFilter } from '@/domain/filter';
+import { MAX_LENGTH } from '@/domain/limits';
+import { matcher } from '@/domain/text';
+import { useFormats } from '@/i18n/formats';
+import { useEvents } from '@/services/events';
+import { useLive } from '@/services/live';
+import { useOpponents } from '@/services/opponents';
+import { ChoiceSheet, type Choice } from '@/ui/choice-field';
+import { EmptyState } from '@/ui/empty-state';
+import { List } from '@/ui/list';
+import { Row } from '@/ui/row';
+import { SearchField } from '@/ui/search-field';
+import { Sheet } from '@/ui/sheet';
+import { Stack } from '@/ui/stack';
+import { HeroSheet } from './hero-field';
+
+export interface FilterSheetProps {
+  title: string;
+  filter: MatchFilter;
+  /** Changes those conditions, and leaves the others. */
+  onChange: (changes: MatchFilter) => void;
+  onClose: () => void;
+}
+
+export function MyHeroSheet({ title, onChange, onClose }: FilterSheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <HeroSheet
+      {...{ title, onClose }}
+      side="me"
+      noneTitle={t('filter.anyHero')}
+      onChange={(heroId) => onChange({ myHeroId: heroId ?? undefined })}
+    />
+  );
+}
+
+export function OppHeroSheet({ title, onChange, onClose }: FilterSheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <HeroSheet
+      {...{ title, onClose }}
+      side="opp"
+      noneTitle={t('filter.anyHero')}
+      onChange={(heroId) => onChange({ oppHeroId: heroId ?? undefined, oppClass: undefined })}
+    />
+  );
+}
+
+export function OpponentSheet({ title, onChange, onClose }: FilterSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const opponents = useOpponents();
+  const [query, setQuery] = useState('');
+  const matches = matcher(query);
+
+  function choose(oppName: string): void {
+    onClose();
+    onChange({ oppName });
+  }
+
+  return (
+    <Sheet tall title={title} onClose={onClose}>
+      <Stack inset>
+        <SearchField
+          testID="filter-opponent-search"
+          label={t('filter.searchOpponents')}
+          maxLength={MAX_LENGTH.search}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </Stack>
+      {opponents && (
+        <List
+          items={query ? opponents.filter(({ name }) => matches(name)) : opponents}
+          dataKey={query}
+          keyOf={({ name }) => name}
+          empty={
+            <EmptyState
+              icon={SearchX}
+              title={t('filter.noOpponent')}
+              message={t('filter.noOpponentHint')}
+            />
+          }
+          render={({ name, matches: count }) => (
+            <Row
+              testID={`opponent-option-${name}`}
+              title={name}
+              detail={t('terms.matches', { count })}
+              onPress={() => choose(name)}
+            />
+          )}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+export function FormatSheet({ title, filter, onChange, onClose }: FilterSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const formats = useLive((state) => state.formats);
+  const choices: Choice<string | undefined>[] = [
+    { value: undefined, title: t('filter.anyFormat') },
+    ...formats.map(({ id, name }) => ({ value: id, title: name, testID: `format-option-${id}` })),
+  ];
+  return (
+    <ChoiceSheet
+      {...{ title, choices, onClose }}
+      value={filter.formatId}
+      onChoose={(formatId) => onChange({ formatId })}
+    />
+  );
+}
+
+/** One event by its id, all event play (true), or all casual play (false). */
+export function EventSheet({ title, filter, onChange, onClose }: FilterSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const events = useEvents();
+  if (!events) return null;
+
+  const choices: Choice<string | boolean | undefined>[] = [
+    { value: undefined, title: t('filter.anyPlay') },
+    { value: true, title: t('filter.inEvent'), testID: 'event-option-any' },
+    { value: false, title: t('filter.casual'), testID: 'event-option-none' },
+    ...events.map(({ id, name, date }) => ({
+      value: id,
+      title: name,
+      detail: formats.date(startOfDay(date)),
+      testID: `event-option-${id}`,
+    })),
+  ];
+  return (
+    <ChoiceSheet
+      {...{ title, choices, onClose }}
+      value={filter.eventId ?? filter.inEvent}
+      onChoose={(choice) =>
+        onChange({
+          eventId: typeof choice === 'string' ? choice : undefined,
+          inEvent: typeof choice === 'boolean' ? choice : undefined,
+        })
+      }
+    />
+  );
+}

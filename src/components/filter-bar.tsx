@@ -1,0 +1,73 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { isFiltered } from '@/domain/filter';
+import { useFilter } from '@/services/filter';
+import { Chip } from '@/ui/chip';
+import { Stack } from '@/ui/stack';
+import { SPACE } from '@/ui/theme';
+import { FilterChips } from './filter-bar-chips';
+import { DatesSheet } from './filter-bar-dates';
+import {
+  EventSheet,
+  FormatSheet,
+  MyHeroSheet,
+  OppHeroSheet,
+  OpponentSheet,
+} from './filter-bar-sheets';
+
+const SHEETS = {
+  myHero: MyHeroSheet,
+  oppHero: OppHeroSheet,
+  opponent: OpponentSheet,
+  format: FormatSheet,
+  event: EventSheet,
+  dates: DatesSheet,
+};
+
+type Topic = keyof typeof SHEETS;
+
+/** Sets and shows the filter that History and Stats share. It runs from edge to edge. */
+export function FilterBar(): ReactNode {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useFilter();
+  const [open, setOpen] = useState<Topic | null>(null);
+  const OpenSheet = open && SHEETS[open];
+
+  return (
+    <Stack gap="s" role="group" aria-label={t('filter.label')}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.topics}
+        contentContainerStyle={styles.content}
+      >
+        {(Object.keys(SHEETS) as Topic[]).map((topic) => (
+          <Chip
+            key={topic}
+            testID={`filter-${topic}`}
+            label={t(`filter.topics.${topic}`)}
+            icon={ChevronDown}
+            onPress={() => setOpen(topic)}
+          />
+        ))}
+      </ScrollView>
+      {isFiltered(filter) && <FilterChips />}
+      {OpenSheet && (
+        <OpenSheet
+          title={t(`filter.topics.${open}`)}
+          filter={filter}
+          onChange={(changes) => setFilter({ ...filter, ...changes })}
+          onClose={() => setOpen(null)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  topics: { flexGrow: 0 },
+  content: { gap: SPACE.s, paddingHorizontal: SPACE.l },
+});
