@@ -1,11 +1,16 @@
 // app.json holds the publisher's part: names, store identifiers and whatever `eas init` adds.
+import { readFileSync } from 'node:fs';
+
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 import { description, version } from './package.json';
 
 const GROUND = { dark: '#0E1013', light: '#F3F4F6' };
 const ICONS = './assets/icons';
-const LANGUAGES = ['en', 'de'];
+
+// Expo's config loader cannot import the app's TypeScript, so the list is read as text.
+const languageList = readFileSync(`${__dirname}/src/i18n/languages.ts`, 'utf8');
+const LANGUAGES = languageList.match(/(?<=^export \{ )\w+/gm);
 
 /** Expo's template, Firebase Messaging and a badge library ask for these. The app uses none. */
 const UNUSED_PERMISSIONS = [

@@ -6,7 +6,7 @@ import { join, resolve } from 'node:path';
 
 import easJson from '../eas.json';
 
-const INPUTS = ['app.json', 'app.config.ts', 'package.json', 'assets'];
+const INPUTS = ['app.json', 'app.config.ts', 'package.json', 'assets', 'src/i18n'];
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 const folders = [];
 

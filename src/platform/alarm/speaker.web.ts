@@ -45,6 +45,12 @@ function resume(context: AudioContext): Promise<void> {
   });
 }
 
+/** Safari alone has this. Its default session is silenced by the iPhone's mute switch. */
+function setAudioSession(type: 'playback' | 'auto'): void {
+  const { audioSession } = navigator as { audioSession?: { type: string } };
+  if (audioSession) audioSession.type = type;
+}
+
 export const speaker: Speaker = {
   prepare() {
     // `play` tries again and reports the failure.
@@ -54,7 +60,11 @@ export const speaker: Speaker = {
   async play(seconds) {
     const { context, sound } = await loadOnce();
     await resume(context);
+    setAudioSession('playback');
     const source = loopSound(context, sound, seconds);
-    return () => source.stop();
+    return () => {
+      source.stop();
+      setAudioSession('auto');
+    };
   },
 };

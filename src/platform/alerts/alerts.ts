@@ -75,18 +75,9 @@ async function accessOf(
   return exactAlarms.granted ? 'granted' : 'inexact';
 }
 
-// Each change takes several native calls. If two interleaved, a quick start and pause could end
-// with the alert still scheduled, so they run one after the other.
-let lastChange: Promise<unknown> = Promise.resolve();
-function inTurn(change: () => Promise<void>): Promise<void> {
-  const result = lastChange.then(change);
-  lastChange = result.catch(() => {});
-  return result;
-}
-
 export const alerts: TimerAlerts = {
-  schedule: (alert) => inTurn(() => schedule(alert)),
-  cancel: () => inTurn(cancel),
+  schedule,
+  cancel,
   access: async () => accessOf(await Notifications.getPermissionsAsync()),
 
   async request(channelNames) {

@@ -16,7 +16,7 @@ export interface RoundAlert {
  */
 export type AlertAccess = 'granted' | 'inexact' | 'unasked' | 'refused' | 'unsupported';
 
-/** There is only ever one alert: scheduling replaces it. */
+/** There is only ever one alert: scheduling replaces it. Await each change before the next. */
 export interface TimerAlerts {
   schedule(alert: RoundAlert): Promise<void>;
   /** Removes the alert, whether it is pending or already delivered. */
