@@ -1,4 +1,4 @@
-import { sql, type RawBuilder } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { MatchFilter } from '@/domain/filter';
 import type { MatchSummary } from '@/domain/match';
 import type { Outcome } from '@/domain/results';
@@ -11,16 +11,13 @@ export interface Page {
   after?: Pick<MatchSummary, 'startedAt' | 'id'>;
 }
 
+type Condition = ReturnType<typeof matching>;
+
 function gamesEndingIn(outcome: Outcome): RawBuilder<number> {
   return sql`(select count(*) from games where matchId = matches.id and outcome = ${outcome})`;
 }
 
-/** Finished matches, newest first. */
-export async function listMatches(
-  db: Db,
-  filter: MatchFilter,
-  { limit = -1, after }: Page = {},
-): Promise<MatchSummary[]> {
+async function summaries(db: Db, condition: Condition, limit = -1): Promise<MatchSummary[]> {
   const rows = await db
     .selectFrom('matches')
     .select((eb) => [
@@ -38,15 +35,26 @@ export async function listMatches(
       gamesEndingIn('loss').as('losses'),
       gamesEndingIn('draw').as('draws'),
     ])
-    .where(matching(filter))
-    .$if(after !== undefined, (query) =>
-      query.where(sql<boolean>`(startedAt, id) < (${after?.startedAt}, ${after?.id})`),
-    )
+    .where(condition)
     .orderBy('startedAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit)
     .execute();
   return rows.map((row) => ({ ...row, bye: row.bye === 1 }));
+}
+
+/** Finished matches, newest first. */
+export function listMatches(
+  db: Db,
+  filter: MatchFilter,
+  { limit, after }: Page = {},
+): Promise<MatchSummary[]> {
+  const older = after ? [sql<SqlBool>`(startedAt, id) < (${after.startedAt}, ${after.id})`] : [];
+  return summaries(db, (eb) => eb.and([matching(filter)(eb), ...older]), limit);
+}
+
+export function listMatchesOfEvents(db: Db, eventIds: string[]): Promise<MatchSummary[]> {
+  return summaries(db, (eb) => eb.and([matching({})(eb), eb('eventId', 'in', eventIds)]));
 }
 
 export async function countMatches(db: Db, filter: MatchFilter): Promise<number> {

@@ -1,0 +1,46 @@
+import type { FinishedMatch, LoggedGame } from '@/domain/finished-match';
+import type { LifeEvent } from '@/domain/life';
+import type { Db } from './schema';
+
+export interface MatchWithLog extends FinishedMatch {
+  games: LoggedGame[];
+}
+
+/** Null when there is none, or it is still in progress. */
+export async function readFinishedMatch(db: Db, id: string): Promise<FinishedMatch | null> {
+  const match = await db
+    .selectFrom('matches')
+    .select(['id', 'myHeroId', 'oppHeroId', 'oppName', 'formatId', 'eventId', 'round'])
+    .select(['bye', 'startedAt', 'endedAt', 'wentToTime', 'note'])
+    .where('id', '=', id)
+    .where('status', '=', 'finished')
+    .executeTakeFirst();
+  if (!match) return null;
+
+  const games = await db
+    .selectFrom('games')
+    .select(['key', 'number', 'outcome', 'firstPlayer', 'note'])
+    .select(['startLifeMe', 'startLifeOpp', 'endLifeMe', 'endLifeOpp'])
+    .where('matchId', '=', id)
+    .orderBy('number')
+    .orderBy('key')
+    .execute();
+  return { ...match, bye: match.bye === 1, wentToTime: match.wentToTime === 1, games };
+}
+
+async function readLog(db: Db, gameKey: number): Promise<LifeEvent[]> {
+  const rows = await db
+    .selectFrom('lifeEvents')
+    .select(['seq', 'at', 'seat', 'delta', 'lifeAfter', 'undone'])
+    .where('gameKey', '=', gameKey)
+    .orderBy('seq')
+    .execute();
+  return rows.map((row) => ({ ...row, undone: row.undone === 1 }));
+}
+
+export async function readMatchWithLog(db: Db, id: string): Promise<MatchWithLog | null> {
+  const match = await readFinishedMatch(db, id);
+  if (!match) return null;
+  const games = match.games.map(async (game) => ({ ...game, events: await readLog(db, game.key) }));
+  return { ...match, games: await Promise.all(games) };
+}
