@@ -52,11 +52,7 @@ export function HeroPicker({ side, formatId, offers, onPick, none }: HeroPickerP
   const isSearching = query.trim() !== '';
 
   const items = isSearching
-    ? searchHeroes(
-        [...recent, ...suited, ...others],
-        query,
-        (hero) => `${hero.classes} ${heroText.classes(hero)}`,
-      )
+    ? searchHeroes([...recent, ...suited, ...others], query, heroText.classes)
     : [
         ...section(t('heroPicker.recent'), recent),
         ...section(

@@ -9,6 +9,15 @@ import { Text } from '@/ui/text';
 import { HeroMark } from './hero-mark';
 import { useHeroText } from './hero-text';
 
+export function LifeFigure({ life }: { life: number }): ReactNode {
+  return (
+    <Inline gap="xs">
+      <Icon glyph={Heart} size={14} tone="muted" />
+      <Text variant="figure">{life}</Text>
+    </Inline>
+  );
+}
+
 interface Props extends Pick<RowProps, 'onPress' | 'leads' | 'testID'> {
   hero: Hero;
   formatId?: string;
@@ -28,14 +37,7 @@ export function HeroRow({ hero, formatId, ...row }: Props): ReactNode {
       title={hero.name}
       detail={classes}
       leading={<HeroMark hero={hero} />}
-      trailing={
-        life !== null && (
-          <Inline gap="xs">
-            <Icon glyph={Heart} size={14} tone="muted" />
-            <Text variant="figure">{life}</Text>
-          </Inline>
-        )
-      }
+      trailing={life !== null && <LifeFigure life={life} />}
     />
   );
 }

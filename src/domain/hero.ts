@@ -1,4 +1,4 @@
-import { fold, matcher } from './text';
+import { search } from './search';
 
 export const HERO_CLASSES = [
   'Adjudicator',
@@ -50,20 +50,14 @@ export function printedLife(hero: Hero): number | null {
   return Object.values(hero.lifeByFormat)[0] ?? null;
 }
 
-/**
- * Heroes whose name or class holds every word of the query, in their given order, except that
- * names which start with the query come first: "ira" finds Ira before the Pirates.
- */
+/** By name and by class, in English and as `classText` translates it. */
 export function searchHeroes(
   heroes: Hero[],
   query: string,
   classText: (hero: Hero) => string = () => '',
 ): Hero[] {
-  const matches = matcher(query);
-  const start = fold(query).trim();
-  const found = heroes.filter((hero) => matches(`${hero.name} ${classText(hero)}`));
-  const leads = (hero: Hero): boolean => fold(hero.name).startsWith(start);
-  return [...found.filter(leads), ...found.filter((hero) => !leads(hero))];
+  const classes = (hero: Hero): string => `${hero.classes.join(' ')} ${classText(hero)}`;
+  return search(heroes, query, (hero) => hero.name, classes);
 }
 
 export interface HeroGroups {

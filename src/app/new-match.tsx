@@ -1,0 +1,1 @@
+export { NewMatchScreen as default } from '@/features/setup/new-match-screen';

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import PenLine from 'lucide-react-native/icons/pen-line';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Matchup } from '@/domain/guide';
+import { useBriefing, type Rivals } from '@/services/briefing';
+import { useGuidesFor } from '@/services/guides';
+import { Button, IconButton } from '@/ui/button';
+import { Sheet } from '@/ui/sheet';
+import { Inline, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import type { Action } from '@/ui/touchable';
+import { MatchupMark, useMatchupTitle } from './matchup';
+import { LastNote, Records } from './past-matches';
+
+/** Opens the guide for that matchup, or a new one if there is none. */
+export function editGuide({ myHeroId, oppHeroId, oppClass }: Partial<Nullable<Matchup>>): void {
+  const given = Object.entries({ myHeroId, oppHeroId, oppClass }).filter(([, value]) => value);
+  router.navigate({ pathname: '/guide-edit', params: Object.fromEntries(given) });
+}
+
+type Nullable<Shape> = { [Key in keyof Shape]: Shape[Key] | null };
+
+interface Props {
+  pairing: Rivals;
+  onClose: () => void;
+  /** Before a game. Without it the sheet only closes. */
+  onStart?: Action;
+}
+
+/** All that I know about the next game: my record, the guides that apply, and my last note. */
+export function GuideSheet({ pairing, onClose, onStart }: Props): ReactNode {
+  const { t } = useTranslation();
+  const titleOf = useMatchupTitle();
+  const guides = useGuidesFor(pairing.myHeroId, pairing.oppHeroId);
+  const briefing = useBriefing(pairing);
+
+  const footer = onStart ? (
+    <Button testID="guide-start" kind="primary" label={t('setup.start')} onPress={onStart} />
+  ) : (
+    <Button testID="guide-close" label={t('guideSheet.backToGame')} onPress={onClose} />
+  );
+
+  return (
+    <Sheet testID="guide-sheet" title={t('guideSheet.title')} onClose={onClose} footer={footer}>
+      {briefing && <Records rivals={pairing} briefing={briefing} />}
+      {guides.map((guide) => (
+        <Stack key={guide.id} inset>
+          <Inline>
+            <MatchupMark against={guide} size={26} />
+            <Stack grow>
+              <Text variant="heading" level={3}>
+                {titleOf(guide)}
+              </Text>
+            </Stack>
+            <IconButton
+              label={t('guideSheet.edit', { matchup: titleOf(guide) })}
+              icon={PenLine}
+              tone="muted"
+              onPress={() => editGuide(guide)}
+            />
+          </Inline>
+          <Text testID="guide-text">{guide.text}</Text>
+        </Stack>
+      ))}
+      {briefing && guides.length === 0 && (
+        <Stack inset gap="s">
+          <Text tone="muted">{t('guideSheet.none')}</Text>
+          <WriteGuideButton onPress={() => editGuide(pairing)} />
+        </Stack>
+      )}
+      {briefing && <LastNote briefing={briefing} />}
+    </Sheet>
+  );
+}
+
+export function WriteGuideButton({ onPress }: { onPress: Action }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Button
+      testID="write-guide"
+      kind="quiet"
+      icon={PenLine}
+      label={t('guides.write')}
+      onPress={onPress}
+    />
+  );
+}

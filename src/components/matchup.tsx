@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Matchup } from '@/domain/guide';
+import { useHero, useLive } from '@/services/live';
+import { ClassMark } from './hero-mark';
+import { useHeroText } from './hero-text';
+
+type Against = Pick<Matchup, 'oppHeroId' | 'oppClass'>;
+
+/** "vs Katsu", "vs Ninja" or "vs anyone". */
+export function useMatchupTitle(): (against: Against) => string {
+  const { t } = useTranslation();
+  const heroText = useHeroText();
+  const heroes = useLive((state) => state.heroes);
+
+  return ({ oppHeroId, oppClass }) => {
+    if (oppClass !== null) return t('terms.versus', { name: heroText.className(oppClass) });
+    if (oppHeroId === null) return t('guideSheet.anyone');
+    const theirs = heroes.find((hero) => hero.id === oppHeroId) ?? null;
+    return t('terms.versus', { name: heroText.name(theirs) });
+  };
+}
+
+/** The emblem of whoever a guide is against. */
+export function MatchupMark({ against, size }: { against: Against; size?: number }): ReactNode {
+  const theirs = useHero(against.oppHeroId);
+  return <ClassMark heroClass={against.oppClass ?? theirs?.classes[0]} size={size} />;
+}

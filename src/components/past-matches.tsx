@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Briefing } from '@/domain/briefing';
+import { tidyName } from '@/domain/names';
+import { played, recordText, type Tally } from '@/domain/results';
+import { useFormats } from '@/i18n/formats';
+import type { Rivals } from '@/services/briefing';
+import { useHero } from '@/services/live';
+import { Card } from '@/ui/card';
+import { Inline, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { SPACE, themed } from '@/ui/theme';
+
+function RecordTile(props: { name: string; record: Tally; testID: string }): ReactNode {
+  const { name, record, testID } = props;
+  const { t } = useTranslation();
+  const count = played(record);
+  return (
+    <Card style={useStyles().tile}>
+      <Text variant="caption" tone="muted" numberOfLines={2}>
+        {t('terms.versus', { name })}
+      </Text>
+      <Inline wrap>
+        <Text variant="figure" testID={testID}>
+          {count > 0 ? recordText(record) : '–'}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {count > 0 ? t('terms.matches', { count }) : t('guideSheet.firstMatch')}
+        </Text>
+      </Inline>
+    </Card>
+  );
+}
+
+/** My record against this hero and this person. */
+export function Records({ rivals, briefing }: { rivals: Rivals; briefing: Briefing }): ReactNode {
+  const styles = useStyles();
+  const theirs = useHero(rivals.oppHeroId);
+  const person = tidyName(rivals.oppName);
+  const { againstHero, againstPerson } = briefing;
+  return (
+    <Inline inset wrap style={styles.tiles}>
+      {theirs && againstHero && (
+        <RecordTile testID="record-hero" name={theirs.name} record={againstHero} />
+      )}
+      {person && againstPerson && (
+        <RecordTile testID="record-person" name={person} record={againstPerson} />
+      )}
+    </Inline>
+  );
+}
+
+export function LastNote({ briefing: { lastNote } }: { briefing: Briefing }): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const styles = useStyles();
+  if (!lastNote) return null;
+  return (
+    <Stack gap="xs" style={styles.note}>
+      <Text variant="label" tone="muted">
+        {t('guideSheet.lastNote', { date: formats.date(lastNote.at) })}
+      </Text>
+      <Text testID="last-note">{lastNote.text.trim()}</Text>
+    </Stack>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  tiles: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    flexBasis: 130,
+    justifyContent: 'space-between',
+    gap: 0,
+    padding: SPACE.m,
+  },
+  note: {
+    marginHorizontal: SPACE.l,
+    paddingLeft: SPACE.m,
+    borderLeftWidth: 3,
+    borderColor: colors.edge,
+  },
+}));

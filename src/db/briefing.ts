@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+import type { Briefing, PastNote } from '@/domain/briefing';
+import type { MatchFilter } from '@/domain/filter';
+import type { Pairing } from '@/domain/match';
+import { tidyName } from '@/domain/names';
+import type { Tally } from '@/domain/results';
+import { matching } from './filter';
+import type { Db } from './schema';
+
+export type Rivals = Pick<Pairing, 'myHeroId' | 'oppHeroId' | 'oppName'>;
+
+/** Game wins less game losses. Null for a match without a result, and so for a bye. */
+const LEAD = sql<number | null>`(
+  select sum((outcome = 'win') - (outcome = 'loss')) from games where matchId = matches.id)`;
+
+async function matchRecord(db: Db, filter: MatchFilter): Promise<Tally> {
+  const rows = await db
+    .selectFrom('matches')
+    .select(({ fn }) => [sql<number>`sign(${LEAD})`.as('sign'), fn.countAll<number>().as('count')])
+    .where(matching(filter))
+    .groupBy('sign')
+    .execute();
+  const count = (sign: number): number => rows.find((row) => row.sign === sign)?.count ?? 0;
+  return { wins: count(1), losses: count(-1), draws: count(0) };
+}
+
+const hasText = sql`trim(note, char(9, 10, 13, 32)) <> ''`;
+
+/** The match's own note, or else that of its last game with one. */
+const NOTE = sql<string>`iif(${hasText}, note, (
+  select note from games where matchId = matches.id and ${hasText} order by number desc))`;
+
+async function lastNote(db: Db, filter: MatchFilter): Promise<PastNote | null> {
+  const note = await db
+    .selectFrom('matches')
+    .select([NOTE.as('text'), 'startedAt as at'])
+    .where(matching(filter))
+    .where(NOTE, 'is not', null)
+    .orderBy('startedAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return note ?? null;
+}
+
+export async function readBriefing(db: Db, rivals: Rivals): Promise<Briefing> {
+  const { myHeroId, oppHeroId, oppName } = rivals;
+  const heroes = oppHeroId === null ? null : { myHeroId, oppHeroId };
+  return {
+    againstHero: heroes && (await matchRecord(db, heroes)),
+    againstPerson: tidyName(oppName) === null ? null : await matchRecord(db, { oppName }),
+    lastNote: heroes && (await lastNote(db, heroes)),
+  };
+}

@@ -1,0 +1,53 @@
+import { type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormField } from '@/components/form-field';
+import { useEvents } from '@/services/events';
+import { Segmented } from '@/ui/segmented';
+import { Stack } from '@/ui/stack';
+import type { SetupForm } from './use-setup-form';
+
+/** An older open event is played from its own screen. */
+const OFFERED = 3;
+
+/** Attaches the match to an open event, as its next round. */
+export function EventChoice({ form }: { form: SetupForm }): ReactNode {
+  const { t } = useTranslation();
+  const { control, setValue } = form;
+  const { field } = useController({ control, name: 'eventId' });
+  const events = useEvents() ?? [];
+  const latest = events.filter((event) => event.status === 'open').slice(0, OFFERED);
+  const offered = events.filter((event) => latest.includes(event) || event.id === field.value);
+  if (offered.length === 0) return null;
+
+  function choose(eventId: string | null): void {
+    field.onChange(eventId);
+    setValue('round', '', { shouldValidate: true });
+  }
+
+  const segments = [
+    { value: null, label: t('terms.noEvent'), testID: 'event-option-none' },
+    ...offered.map(({ id, name }) => ({ value: id, label: name, testID: `event-option-${id}` })),
+  ];
+
+  return (
+    <Stack inset gap="m">
+      <Segmented
+        label={t('terms.event')}
+        segments={segments}
+        value={field.value}
+        onChange={choose}
+      />
+      {field.value !== null && (
+        <FormField
+          control={control}
+          name="round"
+          testID="setup-round"
+          label={t('setup.round')}
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { HeroMark } from '@/components/hero-mark';
+import { useHeroText } from '@/components/hero-text';
+import { LifeFigure } from '@/components/hero-row';
+import { useCommand } from '@/components/use-command';
+import { goToMatch } from '@/components/use-start-match';
+import type { Seat } from '@/domain/table';
+import { useHero, useLive } from '@/services/live';
+import { deleteMatch } from '@/services/match';
+import { Button } from '@/ui/button';
+import { useGoBack } from '@/ui/go-back';
+import { Row } from '@/ui/row';
+import { Sheet } from '@/ui/sheet';
+import { Inline, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+function SeatRow({ seat }: { seat: Seat }): ReactNode {
+  const hero = useHero(seat.heroId);
+  return (
+    <Row
+      title={useHeroText().name(hero)}
+      detail={seat.name ?? undefined}
+      leading={<HeroMark hero={hero} />}
+      trailing={<LifeFigure life={seat.life} />}
+    />
+  );
+}
+
+/** Only one match can be in progress, so this is settled before anything is picked. */
+export function InProgressSheet({ matchId }: { matchId: string }): ReactNode {
+  const { t } = useTranslation();
+  const run = useCommand();
+  const goBack = useGoBack();
+  const table = useLive((state) => state.tables.match);
+
+  const footer = (
+    <Inline wrap>
+      <Button
+        grow
+        testID="confirm"
+        kind="danger"
+        label={t('common.discard')}
+        onPress={() => run((services) => deleteMatch(services, matchId))}
+      />
+      <Button
+        grow
+        testID="setup-resume"
+        kind="primary"
+        label={t('home.resume')}
+        onPress={goToMatch}
+      />
+    </Inline>
+  );
+
+  return (
+    <Sheet testID="in-progress" title={t('home.inProgress')} onClose={goBack} footer={footer}>
+      <Stack>
+        {table?.seats.map((seat, index) => (
+          <SeatRow key={index} seat={seat} />
+        ))}
+      </Stack>
+      <Stack inset>
+        <Text>{t('setup.inProgress')}</Text>
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,82 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { editGuide, GuideSheet } from '@/components/guide-sheet';
+import { useStartMatch } from '@/components/use-start-match';
+import type { Format } from '@/domain/format';
+import { lifeIn, type Hero } from '@/domain/hero';
+import type { SetupOutput } from '@/domain/setup-form';
+import { Button } from '@/ui/button';
+import { Inline } from '@/ui/stack';
+import { PairingDetails } from './pairing-details';
+import { StepScreen } from './step-screen';
+import type { SetupForm } from './use-setup-form';
+import type { Steps } from './use-steps';
+import { WithoutGuide } from './without-guide';
+
+interface Props {
+  steps: Steps;
+  form: SetupForm;
+  mine: Hero;
+  format: Format;
+  theirs: Hero;
+  hasGuide: boolean;
+  /** While the player is asked about another match. */
+  isBlocked: boolean;
+}
+
+/** Shows the pairing, and starts the match. A guide is always shown before that. */
+export function LastStep(props: Props): ReactNode {
+  const { steps, form, mine, format, theirs, hasGuide, isBlocked } = props;
+  const { t } = useTranslation();
+  const startMatch = useStartMatch(steps.release);
+  const oppName = useWatch({ control: form.control, name: 'oppName' });
+  const rivals = { myHeroId: mine.id, oppHeroId: theirs.id, oppName };
+
+  const asksLife = [mine, theirs].some((hero) => lifeIn(hero, format.id) === null);
+  const [guide, setGuide] = useState<'waiting' | 'open' | 'seen'>(asksLife ? 'waiting' : 'open');
+
+  function openGuide(): void {
+    Keyboard.dismiss();
+    setGuide('open');
+  }
+
+  function writeGuide(): void {
+    setGuide('seen');
+    editGuide(rivals);
+  }
+
+  async function begin(typed: SetupOutput): Promise<void> {
+    if (hasGuide && guide === 'waiting') return openGuide();
+    await startMatch({ ...rivals, ...typed, formatId: format.id });
+  }
+
+  // The sheet would cover the field that is wrong.
+  const start = form.handleSubmit(begin, () => setGuide(guide === 'open' ? 'seen' : guide));
+
+  const footer = (
+    <Inline wrap>
+      {hasGuide && (
+        <Button
+          testID="open-guide"
+          icon={BookOpen}
+          label={t('guideSheet.title')}
+          onPress={openGuide}
+        />
+      )}
+      <Button grow testID="setup-start" kind="primary" label={t('setup.start')} onPress={start} />
+    </Inline>
+  );
+
+  return (
+    <StepScreen steps={steps} title={t('home.newMatch')} footer={footer}>
+      <PairingDetails {...{ mine, format, theirs, form }} onChange={steps.change} />
+      {!hasGuide && <WithoutGuide rivals={rivals} onWrite={writeGuide} />}
+      {hasGuide && guide === 'open' && !isBlocked && (
+        <GuideSheet pairing={rivals} onStart={start} onClose={() => setGuide('seen')} />
+      )}
+    </StepScreen>
+  );
+}

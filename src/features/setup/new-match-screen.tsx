@@ -1,0 +1,94 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { HeroPicker } from '@/components/hero-picker';
+import { useGuidesFor } from '@/services/guides';
+import { useFormat, useHero, useLive } from '@/services/live';
+import { Stack } from '@/ui/stack';
+import { DoubleTapShield, type Shield } from './double-tap-shield';
+import { FormatStep } from './format-step';
+import { InProgressSheet } from './in-progress-sheet';
+import { LastStep } from './last-step';
+import { NameField } from './name-field';
+import { StepScreen } from './step-screen';
+import { useSetupForm } from './use-setup-form';
+import { useSteps, type PickName } from './use-steps';
+
+type Params = Partial<Record<PickName | 'oppName' | 'eventId' | 'round', string>>;
+
+/** Set-up, one step at a time. What the address gives is not asked. */
+export function NewMatchScreen(): ReactNode {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<Params>();
+  const steps = useSteps({
+    myHeroId: useHero(params.myHeroId)?.id ?? null,
+    formatId: useFormat(params.formatId)?.id ?? null,
+    oppHeroId: useHero(params.oppHeroId)?.id ?? null,
+  });
+  const { picks, asking } = steps;
+  const form = useSetupForm(picks, {
+    oppName: params.oppName ?? '',
+    eventId: params.eventId || null,
+    round: params.round ?? '',
+  });
+  const mine = useHero(picks.myHeroId);
+  const format = useFormat(picks.formatId);
+  const theirs = useHero(picks.oppHeroId);
+  const hasGuide = useGuidesFor(picks.myHeroId, picks.oppHeroId).length > 0;
+  const shield = useRef<Shield>(null);
+
+  const matchId = useLive((state) => state.match?.id);
+  // The match that this set-up starts is in progress too, and must not be asked about.
+  const [earlierMatchId] = useState(matchId);
+  const inTheWay = matchId === earlierMatchId ? matchId : undefined;
+
+  function pick(id: string): void {
+    Keyboard.dismiss();
+    shield.current?.raise();
+    steps.pick(id);
+  }
+
+  function step(): ReactNode {
+    if (asking === 'myHeroId' || !mine) {
+      return (
+        <StepScreen key="mine" steps={steps} title={t('terms.myHero')} scroll={false}>
+          <HeroPicker side="me" formatId={format?.id} onPick={(hero) => pick(hero.id)} />
+        </StepScreen>
+      );
+    }
+    if (asking === 'formatId' || !format) {
+      return (
+        <StepScreen key="format" steps={steps} title={t('terms.format')} subtitle={mine.name}>
+          <FormatStep hero={mine} onPick={pick} />
+        </StepScreen>
+      );
+    }
+    if (asking === 'oppHeroId' || !theirs) {
+      const subtitle = `${mine.name} · ${format.name}`;
+      return (
+        <StepScreen
+          key="theirs"
+          steps={steps}
+          title={t('terms.oppHero')}
+          subtitle={subtitle}
+          scroll={false}
+        >
+          <Stack grow gap="m">
+            <NameField compact form={form} />
+            <HeroPicker side="opp" formatId={format.id} onPick={(hero) => pick(hero.id)} />
+          </Stack>
+        </StepScreen>
+      );
+    }
+    const isBlocked = inTheWay !== undefined;
+    return <LastStep {...{ steps, form, mine, format, theirs, hasGuide, isBlocked }} />;
+  }
+
+  return (
+    <DoubleTapShield ref={shield}>
+      {step()}
+      {inTheWay !== undefined && <InProgressSheet matchId={inTheWay} />}
+    </DoubleTapShield>
+  );
+}

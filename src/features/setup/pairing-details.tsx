@@ -1,0 +1,88 @@
+import Repeat from 'lucide-react-native/icons/repeat-2';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormField } from '@/components/form-field';
+import { minutesOf, type Format } from '@/domain/format';
+import { lifeIn, type Hero } from '@/domain/hero';
+import { tidyName } from '@/domain/names';
+import type { Side } from '@/domain/results';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/row';
+import { Stack } from '@/ui/stack';
+import { EventChoice } from './event-choice';
+import { NameField } from './name-field';
+import { PairingBoard } from './pairing-board';
+import type { SetupForm } from './use-setup-form';
+import type { PickName } from './use-steps';
+
+interface Props {
+  mine: Hero;
+  format: Format;
+  theirs: Hero;
+  form: SetupForm;
+  onChange: (pick: PickName) => void;
+}
+
+/** The pairing, and all that is optional or still missing. */
+export function PairingDetails({ mine, format, theirs, form, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { control } = form;
+  const [oppName, myLife, theirLife] = useWatch({
+    control,
+    name: ['oppName', 'startLifeMe', 'startLifeOpp'],
+  });
+  const round = t('terms.minutes', { minutes: minutesOf(format) });
+
+  const lifePrompt = (name: 'startLifeMe' | 'startLifeOpp', hero: Hero, side: Side): ReactNode =>
+    lifeIn(hero, format.id) === null && (
+      <Stack inset>
+        <FormField
+          control={control}
+          name={name}
+          testID={`start-life-${side}`}
+          label={t(`setup.lifeOf.${side}`)}
+          hint={t('setup.lifeMissing', { hero: hero.name, format: format.name })}
+          inputMode="numeric"
+          selectTextOnFocus
+        />
+      </Stack>
+    );
+
+  return (
+    <>
+      <Stack>
+        <PairingBoard
+          mine={{
+            testID: 'change-my-hero',
+            player: t('sides.me'),
+            hero: mine,
+            life: myLife,
+            onChange: () => onChange('myHeroId'),
+          }}
+          theirs={{
+            testID: 'change-opp-hero',
+            player: tidyName(oppName) ?? t('sides.opp'),
+            hero: theirs,
+            life: theirLife,
+            onChange: () => onChange('oppHeroId'),
+          }}
+        />
+        <Row
+          testID="change-format"
+          aria-label={t('setup.change', { pick: `${format.name}, ${round}` })}
+          title={format.name}
+          detail={round}
+          leading={<Icon glyph={Timer} tone="muted" />}
+          trailing={<Icon glyph={Repeat} size={18} tone="muted" />}
+          onPress={() => onChange('formatId')}
+        />
+      </Stack>
+      {lifePrompt('startLifeMe', mine, 'me')}
+      {lifePrompt('startLifeOpp', theirs, 'opp')}
+      <NameField form={form} />
+      <EventChoice form={form} />
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Slant } from '@/ui/slant';
+import { Inline } from '@/ui/stack';
+import { SPACE, useColors } from '@/ui/theme';
+
+export function StepMarks({ step, of }: { step: number; of: number }): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  return (
+    <Inline accessible role="img" aria-label={t('setup.step', { step, of })} style={styles.marks}>
+      {Array.from({ length: of }, (_, index) => (
+        <Slant
+          key={index}
+          width={9}
+          height={16}
+          color={index < step ? colors.accentInk : colors.rule}
+        />
+      ))}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  marks: { gap: 1, paddingRight: SPACE.s },
+});

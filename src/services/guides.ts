@@ -1,0 +1,12 @@
+import { guidesOf } from '@/db/guides';
+import { guidesFor, type Guide } from '@/domain/guide';
+import { useHero } from './live';
+import { useRead } from './read';
+
+/** The guides that apply, the most specific first. Empty until they are read. */
+export function useGuidesFor(myHeroId: string | null, oppHeroId: string | null): Guide[] {
+  // Reading all of my hero's guides means that they are at hand the moment the opponent is picked.
+  const guides = useRead(['guidesOf', myHeroId], (db) => guidesOf(db, myHeroId));
+  const theirs = useHero(oppHeroId);
+  return guides && myHeroId !== null ? guidesFor(guides, myHeroId, theirs) : [];
+}
