@@ -24,7 +24,7 @@ function useConditionTexts(filter: MatchFilter): [Condition, string][] {
   const format = useFormat(filter.formatId);
 
   const { myHeroId, oppHeroId, oppClass, oppName, formatId, inEvent, firstPlayer } = filter;
-  const { from, to, search } = filter;
+  const { lifeLog, wentToTime, from, to, search } = filter;
   const versus = (name: string): string => t('terms.versus', { name });
   const absent = (id: string | null): string => t(id ? 'filter.deletedHero' : 'terms.unknownHero');
   const date = (day: string): string => formats.date(startOfDay(day));
@@ -38,6 +38,8 @@ function useConditionTexts(filter: MatchFilter): [Condition, string][] {
     ['formatId', formatId && (format?.name ?? t('filter.deletedFormat'))],
     ['inEvent', inEvent !== undefined && t(inEvent ? 'filter.inEvent' : 'filter.casual')],
     ['firstPlayer', firstPlayer && t(`filter.firstPlayer.${firstPlayer}`)],
+    ['lifeLog', lifeLog && t(`filter.lifeLog.${lifeLog}`)],
+    ['wentToTime', wentToTime && t('filter.wentToTime')],
     ['from', from && (isOneDay ? date(from) : t('filter.since', { date: date(from) }))],
     ['to', to && !isOneDay && t('filter.until', { date: date(to) })],
     ['search', search && t('filter.search', { search })],

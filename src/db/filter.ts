@@ -2,7 +2,8 @@ import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kyse
 import { startOfDay } from '@/domain/days';
 import type { MatchFilter } from '@/domain/filter';
 import { nameKey } from '@/domain/names';
-import type { Schema } from './schema';
+import type { Side } from '@/domain/results';
+import type { Schema, TallyName } from './schema';
 
 type Matches = ExpressionBuilder<Schema, 'matches'>;
 
@@ -16,37 +17,52 @@ function caselessGlob(text: string): string {
   return `*${letters.join('')}*`;
 }
 
-function hasGame(condition: Expression<SqlBool>): Expression<SqlBool> {
-  return sql`exists (select 1 from games where games.matchId = matches.id and ${condition})`;
+/** The plus keeps SQLite walking the matches in order of time, so that a page ends early. */
+function hasNote(search: string): Expression<SqlBool> {
+  const found = sql`note <> '' and note glob ${caselessGlob(search)}`;
+  return sql`(
+    +matches.rowid in (select rowid from matches where ${found})
+    or +matches.id in (select matchId from games where ${found}))`;
+}
+
+export function tallyFor(firstPlayer: Side | undefined): TallyName {
+  if (firstPlayer === undefined) return 'games';
+  return firstPlayer === 'me' ? 'first' : 'second';
+}
+
+export function hasGames(tally: TallyName): Expression<SqlBool> {
+  return sql.raw(`${tally}Won + ${tally}Lost + ${tally}Drawn > 0`);
 }
 
 /** The one translation of a filter into SQL: `.where(matching(filter))` on `matches`. */
 export function matching(filter: MatchFilter): (eb: Matches) => Expression<SqlBool> {
   const { myHeroId, oppHeroId, oppClass, oppName, formatId, eventId } = filter;
-  const { inEvent, firstPlayer, from, to } = filter;
+  const { inEvent, firstPlayer, lifeLog, wentToTime, from, to } = filter;
   const search = filter.search?.trim();
 
   return (eb) => {
-    const all: Expression<SqlBool>[] = [eb('matches.status', '=', 'finished')];
+    // A literal, as a partial index is chosen before any parameter is known.
+    const all: Expression<SqlBool>[] = [eb('matches.status', '=', sql.lit('finished'))];
     if (myHeroId !== undefined) all.push(eb('matches.myHeroId', 'is', myHeroId));
     if (oppHeroId !== undefined) all.push(eb('matches.oppHeroId', 'is', oppHeroId));
     if (oppName !== undefined) all.push(eb('matches.oppKey', 'is', nameKey(oppName)));
+    // A bye has no opponent, which is not the same as an unknown one.
+    if (oppHeroId === null || oppName === null) all.push(eb('matches.bye', '=', 0));
     if (formatId !== undefined) all.push(eb('matches.formatId', '=', formatId));
     if (eventId !== undefined) all.push(eb('matches.eventId', '=', eventId));
     if (inEvent !== undefined) all.push(eb('matches.eventId', inEvent ? 'is not' : 'is', null));
     if (from !== undefined) all.push(eb('matches.startedAt', '>=', startOfDay(from)));
     if (to !== undefined) all.push(eb('matches.startedAt', '<', startOfDay(to, 1)));
-    if (firstPlayer !== undefined) all.push(hasGame(sql`games.firstPlayer = ${firstPlayer}`));
+    if (firstPlayer !== undefined) all.push(hasGames(tallyFor(firstPlayer)));
+    if (lifeLog === 'win') all.push(eb('matches.loggedWon', '>', 0));
+    if (lifeLog === 'loss') all.push(eb('matches.loggedLost', '>', 0));
+    if (lifeLog === 'any') all.push(hasGames('logged'));
+    if (wentToTime) all.push(eb('matches.wentToTime', '=', 1));
     if (oppClass !== undefined) {
       all.push(sql`matches.oppHeroId in (
         select id from heroes where instr('/' || heroClass || '/', ${`/${oppClass}/`}))`);
     }
-    if (search) {
-      const glob = caselessGlob(search);
-      all.push(
-        eb.or([sql<SqlBool>`matches.note glob ${glob}`, hasGame(sql`games.note glob ${glob}`)]),
-      );
-    }
+    if (search) all.push(hasNote(search));
     return eb.and(all);
   };
 }

@@ -1,4 +1,4 @@
-import type { Generated, Kysely } from 'kysely';
+import type { Generated, GeneratedAlways, Kysely } from 'kysely';
 import type { Day } from '@/domain/days';
 import type { Outcome, Side } from '@/domain/results';
 import type { TableKind } from '@/domain/table';
@@ -8,6 +8,12 @@ export type Flag = 0 | 1;
 export function flag(value: boolean): Flag {
   return value ? 1 : 0;
 }
+
+/** A match's games: all, those in which the player went first or second, and those with a log. */
+export type TallyName = 'games' | 'first' | 'second' | 'logged';
+
+/** Triggers on `games` keep these right, so that counting a season needs no join. */
+type TallyColumns = Record<`${TallyName}${'Won' | 'Lost' | 'Drawn'}`, GeneratedAlways<number>>;
 
 /** The tables as the migrations leave them. Instants are epoch milliseconds. */
 export interface Schema {
@@ -35,7 +41,7 @@ export interface Schema {
     formatId: string;
     status: 'open' | 'closed';
   };
-  matches: {
+  matches: TallyColumns & {
     id: string;
     myHeroId: string | null;
     oppHeroId: string | null;

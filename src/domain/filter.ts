@@ -15,8 +15,11 @@ export interface MatchFilter {
   eventId?: string;
   /** Event play, or casual play. */
   inEvent?: boolean;
-  /** Matches with a game in which this side went first. */
+  /** Matches with a finished game in which this side went first. Stats counts only those games. */
   firstPlayer?: Side;
+  /** Matches with a won, a lost or any finished game that has a life log. */
+  lifeLog?: 'win' | 'loss' | 'any';
+  wentToTime?: true;
   /** Whole local days, both included. */
   from?: Day;
   to?: Day;

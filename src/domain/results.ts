@@ -29,12 +29,42 @@ export function matchOutcome(match: Tally & { bye?: boolean }): Outcome | null {
 }
 
 /** As players say it: 3-1, or 3-1-1 with draws. */
-export function recordText({ wins, losses, draws }: Tally): string {
-  return draws > 0 ? `${wins}-${losses}-${draws}` : `${wins}-${losses}`;
+export function recordText(record: Tally): string {
+  return record.draws > 0 ? fullRecordText(record) : `${record.wins}-${record.losses}`;
 }
 
-/** In percent, to one decimal. Rounded half up in integers, as 23 / 80 is inexact in floats. */
+/** Always three numbers, where records stand in a column or beside each other. */
+export function fullRecordText({ wins, losses, draws }: Tally): string {
+  return `${wins}-${losses}-${draws}`;
+}
+
+/** To one decimal. Rounded half up in integers, as 23 / 80 is inexact in floats. */
+export function percentOf(part: number, total: number): number | null {
+  return total === 0 ? null : Math.floor((part * 2000 + total) / (2 * total)) / 10;
+}
+
 export function winRate(games: Tally): number | null {
+  return percentOf(games.wins, played(games));
+}
+
+/** In percent. */
+export interface Interval {
+  low: number;
+  high: number;
+}
+
+const Z_95 = 1.959964;
+
+/** The 95% Wilson score interval of the win rate. With no games it is the whole range. */
+export function winInterval(games: Tally): Interval {
   const total = played(games);
-  return total === 0 ? null : Math.floor((games.wins * 2000 + total) / (2 * total)) / 10;
+  if (total === 0) return { low: 0, high: 100 };
+  const zSquared = Z_95 ** 2;
+  const centre = games.wins + zSquared / 2;
+  const reach = Z_95 * Math.sqrt((games.wins * (total - games.wins)) / total + zSquared / 4);
+  const scale = 100 / (total + zSquared);
+  return {
+    low: Math.max(0, (centre - reach) * scale),
+    high: Math.min(100, (centre + reach) * scale),
+  };
 }

@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/components/missing-screen';
+export { StatsScreen as default } from '@/features/stats/stats-screen';

@@ -1,3 +1,26 @@
+/** Which of a match's games each tally on `matches` counts. */
+const TALLIES = {
+  games: 'TRUE',
+  first: "firstPlayer = 'me'",
+  second: "firstPlayer = 'opp'",
+  logged: 'endLifeMe IS NOT NULL',
+};
+
+const COUNTS = Object.entries(TALLIES).flatMap(([tally, condition]) =>
+  Object.entries({ Won: 'win', Lost: 'loss', Drawn: 'draw' }).map(([suffix, outcome]) => ({
+    column: `${tally}${suffix}`,
+    count: `count(*) FILTER (WHERE outcome = '${outcome}' AND ${condition})`,
+  })),
+);
+
+const COUNT_COLUMNS = COUNTS.map(({ column }) => column);
+
+function recount(matchId: string): string {
+  return `UPDATE matches SET (${COUNT_COLUMNS}) = (
+    SELECT ${COUNTS.map(({ count }) => count)} FROM games WHERE matchId = ${matchId}
+  ) WHERE id = ${matchId};`;
+}
+
 export const initial = `
 CREATE TABLE heroes (
   id TEXT PRIMARY KEY,
@@ -38,7 +61,8 @@ CREATE TABLE matches (
   endedAt INTEGER,
   status TEXT NOT NULL CHECK (status IN ('inProgress', 'finished')),
   note TEXT NOT NULL DEFAULT '' CHECK (length(note) <= 2000),
-  wentToTime INTEGER CHECK (wentToTime IN (0, 1))
+  wentToTime INTEGER CHECK (wentToTime IN (0, 1)),
+  ${COUNT_COLUMNS.map((column) => `${column} INTEGER NOT NULL DEFAULT 0`)}
 ) STRICT;
 
 CREATE UNIQUE INDEX oneMatchInProgress ON matches (status) WHERE status = 'inProgress';
@@ -48,6 +72,9 @@ CREATE INDEX matchesByOppHero ON matches (oppHeroId, startedAt, id, status);
 CREATE INDEX matchesByOpponent ON matches (oppKey, startedAt, id, status);
 CREATE INDEX matchesByFormat ON matches (formatId, startedAt, id, status);
 CREATE INDEX matchesByEvent ON matches (eventId, startedAt, id, status);
+CREATE INDEX matchResults ON matches (startedAt, bye, wentToTime, ${COUNT_COLUMNS})
+  WHERE status = 'finished';
+CREATE INDEX matchNotes ON matches (note) WHERE note <> '';
 
 CREATE TABLE games (
   key INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -67,6 +94,14 @@ CREATE TABLE games (
 
 CREATE INDEX gamesByMatch ON games (matchId, outcome);
 CREATE UNIQUE INDEX oneQuickGame ON games ((matchId IS NULL)) WHERE matchId IS NULL;
+CREATE INDEX gameNotes ON games (matchId, note) WHERE note <> '';
+
+CREATE TRIGGER countAddedGame AFTER INSERT ON games WHEN NEW.outcome IS NOT NULL
+BEGIN ${recount('NEW.matchId')} END;
+CREATE TRIGGER countChangedGame AFTER UPDATE OF matchId, outcome, firstPlayer, endLifeMe ON games
+BEGIN ${recount('OLD.matchId')} ${recount('NEW.matchId')} END;
+CREATE TRIGGER countRemovedGame AFTER DELETE ON games WHEN OLD.outcome IS NOT NULL
+BEGIN ${recount('OLD.matchId')} END;
 
 CREATE TABLE lifeEvents (
   gameKey INTEGER NOT NULL REFERENCES games ON DELETE CASCADE,

@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/ui/button';
+import { Inline } from '@/ui/stack';
+
+/** A season can have a thousand opponents, and drawing them all at once would stall the screen. */
+const STEP = 25;
+
+interface Props<Row> {
+  rows: Row[];
+  first: number;
+  render: (row: Row) => ReactNode;
+}
+
+/** The first rows of a list, and buttons for the rest. */
+export function FirstRows<Row>({ rows, first, render }: Props<Row>): ReactNode {
+  const { t } = useTranslation();
+  const [limit, setLimit] = useState(first);
+  const shown = rows.slice(0, limit);
+  const hidden = rows.length - shown.length;
+
+  return (
+    <>
+      {shown.map(render)}
+      <Inline wrap inset style={styles.buttons}>
+        {hidden > 0 && (
+          <Button
+            kind="quiet"
+            testID="show-more"
+            label={t('stats.showMore', { count: hidden })}
+            onPress={() => setLimit(limit + STEP)}
+          />
+        )}
+        {shown.length > first && (
+          <Button
+            kind="quiet"
+            testID="show-fewer"
+            label={t('stats.showFewer')}
+            onPress={() => setLimit(first)}
+          />
+        )}
+      </Inline>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { justifyContent: 'center' },
+});

@@ -1,0 +1,191 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { ClassMark } from '@/components/hero-mark';
+import { played, type Tally } from '@/domain/results';
+import { ranked, type Matchup } from '@/domain/stats';
+import { IconButton } from '@/ui/button';
+import { Section } from '@/ui/section';
+import { Segmented } from '@/ui/segmented';
+import { Inline, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { SIZE, SPACE, themed, useColors } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { FirstRows } from './first-rows';
+import { useGrouping, type Group } from './groups';
+import { Hint } from './hint';
+import { leaningTone } from './rate-row';
+import { useRateText } from './rate-text';
+import { useContentWidth } from './use-content-width';
+import type { DrillDown } from './use-drill-down';
+
+const AXES = ['oppClass', 'oppHero'] as const;
+const FIRST_ROWS = 6;
+const LABEL_WIDTH = 112;
+const CELL_WIDTH = 80;
+/** Any deeper, and the figures on it lose their contrast. */
+const DEEPEST_TINT = 0.45;
+
+interface Props {
+  matchups: Matchup[];
+  drillDown: DrillDown;
+}
+
+/** My few heroes run across and their many down, since a phone has height to spare. */
+export function MatchupGrid({ matchups, drillDown }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const grouping = useGrouping();
+  const [axis, setAxis] = useState<(typeof AXES)[number]>('oppClass');
+  const [wantedPage, setPage] = useState(0);
+
+  const perPage = Math.max(1, Math.floor((useContentWidth() - LABEL_WIDTH) / CELL_WIDTH));
+  const mine = ranked(grouping.myHero(matchups), 'games');
+  const lastPage = Math.ceil(mine.length / perPage) - 1;
+  const page = Math.min(wantedPage, lastPage);
+  const offset = page * perPage;
+
+  const shown = mine.slice(offset, offset + perPage);
+  const playedAs = (heroes: Group[]): Matchup[] =>
+    matchups.filter(({ myHeroId }) => heroes.some((hero) => hero.conditions.myHeroId === myHeroId));
+  const columns = shown.map((hero) => ({ hero, cells: grouping[axis](playedAs([hero])) }));
+  const rows = ranked(grouping[axis](playedAs(shown)), 'games');
+
+  const renderRow = (row: Group): ReactNode => (
+    <View key={row.key} style={styles.row}>
+      <Inline gap="xs" style={styles.label}>
+        <ClassMark heroClass={row.heroClass} size={20} />
+        <Text variant="micro" numberOfLines={3} style={styles.labelText}>
+          {row.title}
+        </Text>
+      </Inline>
+      {columns.map(({ hero, cells }) => (
+        <Cell
+          key={hero.key}
+          subject={t('stats.grid.cell', { mine: hero.title, theirs: row.title })}
+          games={cells.find((cell) => cell.key === row.key)}
+          onPress={() => drillDown({ ...hero.conditions, ...row.conditions })}
+        />
+      ))}
+    </View>
+  );
+
+  return (
+    <View testID="matchup-grid">
+      <Section title={t('stats.grid.title')}>
+        <Stack inset>
+          <Segmented
+            bare
+            label={t('stats.grid.against')}
+            segments={AXES.map((value) => ({
+              value,
+              label: t(`stats.grid.${value}`),
+              testID: `grid-${value}`,
+            }))}
+            value={axis}
+            onChange={setAxis}
+          />
+        </Stack>
+        <View style={[styles.row, styles.head]}>
+          <Stack style={styles.label}>
+            {lastPage > 0 && <Pager page={page} lastPage={lastPage} onChange={setPage} />}
+          </Stack>
+          {shown.map((hero) => (
+            <Stack key={hero.key} grow gap="xs" style={styles.hero}>
+              <ClassMark heroClass={hero.heroClass} size={24} />
+              <Text variant="micro" centered numberOfLines={3}>
+                {hero.title}
+              </Text>
+            </Stack>
+          ))}
+        </View>
+        {rows.length === 0 && <Hint text={t('stats.grid.empty')} />}
+        <FirstRows rows={rows} first={FIRST_ROWS} render={renderRow} />
+      </Section>
+    </View>
+  );
+}
+
+interface PagerProps {
+  page: number;
+  lastPage: number;
+  onChange: (page: number) => void;
+}
+
+function Pager({ page, lastPage, onChange }: PagerProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View>
+      <Text variant="micro" tone="muted" centered>
+        {t('stats.grid.page', { page: page + 1, pages: lastPage + 1 })}
+      </Text>
+      <View style={useStyles().arrows}>
+        <IconButton
+          testID="grid-previous"
+          label={t('stats.grid.previous')}
+          icon={ChevronLeft}
+          disabled={page === 0}
+          onPress={() => onChange(page - 1)}
+        />
+        <IconButton
+          testID="grid-next"
+          label={t('stats.grid.next')}
+          icon={ChevronRight}
+          disabled={page === lastPage}
+          onPress={() => onChange(page + 1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+/** Deepens with the lead and with the sample, so that 2-0 stays paler than 14-4. */
+function tintOf(games: Tally): number {
+  const lead = Math.abs(games.wins - games.losses) / (played(games) + 10);
+  return Math.min(DEEPEST_TINT, 0.08 + lead);
+}
+
+interface CellProps {
+  subject: string;
+  games: Tally | undefined;
+  onPress: () => void;
+}
+
+function Cell({ subject, games, onPress }: CellProps): ReactNode {
+  const styles = useStyles();
+  const colors = useColors();
+  const text = useRateText();
+  if (!games) return <View style={[styles.cell, styles.unplayed]} />;
+
+  const tint = { backgroundColor: colors[leaningTone(games)], opacity: tintOf(games) };
+  return (
+    <Touchable
+      testID="grid-cell"
+      aria-label={text.spoken(subject, games)}
+      style={[styles.cell, styles.played]}
+      onPress={onPress}
+    >
+      <View style={[StyleSheet.absoluteFill, tint]} />
+      <Text variant="heading" centered>
+        {text.rate(games)}
+      </Text>
+      <Text variant="micro" centered>
+        {text.sample(games)}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  row: { flexDirection: 'row', gap: 2, marginHorizontal: SPACE.l, marginBottom: 2 },
+  head: { paddingTop: SPACE.m, paddingBottom: SPACE.xs },
+  hero: { alignItems: 'center' },
+  label: { width: LABEL_WIDTH },
+  labelText: { flex: 1 },
+  arrows: { flexDirection: 'row', justifyContent: 'center' },
+  cell: { flex: 1, minHeight: SIZE.button, justifyContent: 'center', paddingVertical: SPACE.xs },
+  played: { backgroundColor: colors.surface },
+  unplayed: { boxShadow: `inset 0 0 0 1px ${colors.rule}` },
+}));

@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { fullRecordText, played, winInterval, winRate, type Tally } from '@/domain/results';
+import { useRowStyles } from '@/ui/row';
+import { Inline, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { SIZE, SPACE, themed, useColors, type Tone } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { useRateText } from './rate-text';
+
+export function leaningTone({ wins, losses }: Tally): Tone {
+  if (wins === losses) return 'neutral';
+  return wins > losses ? 'good' : 'bad';
+}
+
+interface Props {
+  title: string;
+  detail?: string;
+  leading?: ReactNode;
+  games: Tally;
+  /** A button beside the row. */
+  action?: ReactNode;
+  onPress: () => void;
+}
+
+/** A win rate with its bar, interval and sample. It opens the matches behind it. */
+export function RateRow({ title, detail, leading, games, action, onPress }: Props): ReactNode {
+  const { row } = useRowStyles();
+  const styles = useStyles();
+  const text = useRateText();
+  const hasGames = played(games) > 0;
+
+  return (
+    <View style={[row, styles.row]}>
+      <Touchable
+        testID="rate-row"
+        aria-label={text.spoken(detail ? `${title}, ${detail}` : title, games)}
+        disabled={!hasGames}
+        style={styles.body}
+        onPress={onPress}
+      >
+        <Inline>
+          {leading}
+          <Stack grow>
+            <Text variant="strong" numberOfLines={2}>
+              {title}
+            </Text>
+            {detail ? (
+              <Text variant="caption" tone="muted" numberOfLines={2}>
+                {detail}
+              </Text>
+            ) : null}
+          </Stack>
+          <Text variant="figure">{text.rate(games)}</Text>
+        </Inline>
+        {hasGames && <RateBar games={games} />}
+        <Inline wrap style={styles.counts}>
+          <Text variant="caption" tone="muted">
+            {`${fullRecordText(games)} · ${text.sample(games)}`}
+          </Text>
+          {hasGames && (
+            <Text variant="caption" tone="muted">
+              {text.range(games)}
+            </Text>
+          )}
+        </Inline>
+      </Touchable>
+      {action}
+    </View>
+  );
+}
+
+function RateBar({ games }: { games: Tally }): ReactNode {
+  const styles = useStyles();
+  const backgroundColor = useColors()[leaningTone(games)];
+  const { low, high } = winInterval(games);
+  return (
+    <View style={styles.bar}>
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: `${winRate(games) ?? 0}%`, backgroundColor }]} />
+      </View>
+      <View style={[styles.interval, { marginLeft: `${low}%`, width: `${high - low}%` }]} />
+    </View>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  row: { paddingVertical: 0 },
+  body: { flex: 1, minHeight: SIZE.row, gap: SPACE.xs, paddingVertical: SPACE.s },
+  counts: { justifyContent: 'space-between', rowGap: 0 },
+  bar: { gap: 1 },
+  track: { backgroundColor: colors.raised },
+  fill: { height: 8 },
+  interval: { height: 4, borderWidth: 1, borderTopWidth: 0, borderColor: colors.muted },
+}));

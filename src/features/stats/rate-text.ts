@@ -1,0 +1,43 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { played, winInterval, winRate, type Tally } from '@/domain/results';
+import { useFormats } from '@/i18n/formats';
+
+export interface RateText {
+  /** 77.8% */
+  rate(games: Tally): string;
+  /** 18 games */
+  sample(games: Tally): string;
+  /** 55–91% */
+  range(games: Tally): string;
+  /** 95% interval: 55–91% */
+  interval(games: Tally): string;
+  /** 14 won, 4 lost, 0 drawn */
+  spokenRecord(record: Tally): string;
+  /** All that a bar or a cell shows, for a screen reader. */
+  spoken(subject: string, games: Tally): string;
+}
+
+export function useRateText(): RateText {
+  const { t } = useTranslation();
+  const formats = useFormats();
+
+  return useMemo(() => {
+    const text: RateText = {
+      rate: (games) => formats.percent(winRate(games)),
+      sample: (games) => t('terms.games', { count: played(games) }),
+      range(games) {
+        const { low, high } = winInterval(games);
+        return t('stats.range', { low: Math.round(low), high: Math.round(high) });
+      },
+      interval: (games) => t('stats.interval', { range: text.range(games) }),
+      spokenRecord: ({ wins, losses, draws }) => t('stats.spokenRecord', { wins, losses, draws }),
+      spoken(subject, games) {
+        if (played(games) === 0) return `${subject}: ${text.sample(games)}`;
+        const figures = [text.rate, text.sample, text.spokenRecord, text.interval];
+        return `${subject}: ${figures.map((figure) => figure(games)).join('; ')}`;
+      },
+    };
+    return text;
+  }, [t, formats]);
+}

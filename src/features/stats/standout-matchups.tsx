@@ -1,0 +1,96 @@
+import { router } from 'expo-router';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { HeroMark } from '@/components/hero-mark';
+import { useHeroText } from '@/components/hero-text';
+import { standoutMatchups, type KnownMatchup, type Matchup } from '@/domain/stats';
+import { useHero } from '@/services/live';
+import { Icon } from '@/ui/icon';
+import { Section } from '@/ui/section';
+import { Text } from '@/ui/text';
+import { RADIUS, SIZE, themed } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { FirstRows } from './first-rows';
+import { Hint } from './hint';
+import { RateRow } from './rate-row';
+import type { DrillDown } from './use-drill-down';
+
+const FIRST_ROWS = 3;
+
+interface Props {
+  end: 'best' | 'worst';
+  drillDown: DrillDown;
+}
+
+export function StandoutMatchups(props: Props & { matchups: Matchup[] }): ReactNode {
+  const { end, matchups, drillDown } = props;
+  const { t } = useTranslation();
+  const rows = standoutMatchups(matchups, end);
+
+  return (
+    <View testID={`${end}-matchups`}>
+      <Section title={t(`stats.${end}.title`)}>
+        <Hint text={t(rows.length > 0 ? `stats.${end}.hint` : `stats.${end}.none`)} />
+        <FirstRows
+          rows={rows}
+          first={FIRST_ROWS}
+          render={(matchup) => (
+            <MatchupRow
+              key={JSON.stringify([matchup.myHeroId, matchup.oppHeroId])}
+              {...{ matchup, end, drillDown }}
+            />
+          )}
+        />
+      </Section>
+    </View>
+  );
+}
+
+function MatchupRow({ matchup, end, drillDown }: Props & { matchup: KnownMatchup }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const heroText = useHeroText();
+  const { myHeroId, oppHeroId } = matchup;
+  const oppHero = useHero(oppHeroId);
+  const mine = heroText.name(useHero(myHeroId));
+  const theirs = heroText.name(oppHero);
+
+  const guideButton = end === 'worst' && (
+    <Touchable
+      testID="matchup-guide"
+      aria-label={t('stats.guideLabel', { mine, theirs })}
+      style={styles.guide}
+      onPress={() => router.navigate({ pathname: '/guide-edit', params: { myHeroId, oppHeroId } })}
+    >
+      <Icon glyph={BookOpen} size={20} tone="accentInk" />
+      <Text variant="micro" tone="accentInk">
+        {t('stats.guide')}
+      </Text>
+    </Touchable>
+  );
+
+  return (
+    <RateRow
+      title={t('terms.versus', { name: theirs })}
+      detail={t('stats.playedAs', { name: mine })}
+      leading={<HeroMark hero={oppHero} size={24} />}
+      games={matchup}
+      action={guideButton}
+      onPress={() => drillDown({ myHeroId, oppHeroId })}
+    />
+  );
+}
+
+const useStyles = themed((colors) => ({
+  guide: {
+    width: SIZE.target + 4,
+    height: SIZE.row,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.raised,
+  },
+}));

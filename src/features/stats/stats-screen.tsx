@@ -1,0 +1,66 @@
+import { router } from 'expo-router';
+import ChartColumn from 'lucide-react-native/icons/chart-no-axes-column';
+import FunnelX from 'lucide-react-native/icons/funnel-x';
+import { useDeferredValue, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FilterBar } from '@/components/filter-bar';
+import { isFiltered } from '@/domain/filter';
+import { useFilter } from '@/services/filter';
+import { useOverview } from '@/services/stats';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { Screen } from '@/ui/screen';
+import { Stack } from '@/ui/stack';
+import { DetailSections } from './detail-sections';
+import { Scoreboard } from './scoreboard';
+import { TrendSection } from './trend-section';
+import { useDrillDown } from './use-drill-down';
+
+export function StatsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [filter, drillDown] = useDrillDown();
+  const overview = useOverview(filter);
+  // What lies below the first screenful is read and drawn once that has been painted.
+  const settled = useDeferredValue(overview, undefined);
+
+  return (
+    <Screen tab title={t('tabs.stats')} testID="stats">
+      <Stack gap="m">
+        <FilterBar />
+        {overview && <Scoreboard overview={overview} drillDown={drillDown} />}
+      </Stack>
+      {overview === null && <NoGames />}
+      {overview && <TrendSection overview={overview} drillDown={drillDown} />}
+      {overview && settled && <DetailSections filter={settled.filter} drillDown={drillDown} />}
+    </Screen>
+  );
+}
+
+function NoGames(): ReactNode {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useFilter();
+
+  return isFiltered(filter) ? (
+    <EmptyState
+      testID="stats-no-results"
+      icon={FunnelX}
+      title={t('stats.noneTitle')}
+      message={t('stats.none')}
+    >
+      <Button label={t('stats.clearFilters')} onPress={() => setFilter({})} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      testID="stats-empty"
+      icon={ChartColumn}
+      title={t('stats.emptyTitle')}
+      message={t('stats.empty')}
+    >
+      <Button
+        kind="primary"
+        label={t('home.newMatch')}
+        onPress={() => router.navigate('/new-match')}
+      />
+    </EmptyState>
+  );
+}

@@ -1,0 +1,87 @@
+import { memo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { startOfDay } from '@/domain/days';
+import { played } from '@/domain/results';
+import type { Overview } from '@/domain/stats';
+import { daysWithin, type Span } from '@/domain/trend';
+import { useFormats } from '@/i18n/formats';
+import { Button } from '@/ui/button';
+import { Section } from '@/ui/section';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { Hint } from './hint';
+import { RateRow } from './rate-row';
+import { useRateText } from './rate-text';
+import { TrendChart } from './trend-chart';
+import type { DrillDown } from './use-drill-down';
+
+interface Props {
+  overview: Overview;
+  drillDown: DrillDown;
+}
+
+export const TrendSection = memo(function TrendSection({ overview, drillDown }: Props): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const text = useRateText();
+  const [isListed, setIsListed] = useState(false);
+  const { unit, points } = overview.trend;
+  const daysOf = (span: Span): ReturnType<typeof daysWithin> => daysWithin(span, overview.filter);
+
+  function labelOf({ start }: Span): string {
+    if (unit === 'year') return String(new Date(start).getFullYear());
+    return unit === 'month' ? formats.month(start) : formats.date(start);
+  }
+
+  function titleOf(span: Span): string {
+    if (unit !== 'week') return labelOf(span);
+    const { from, to } = daysOf(span);
+    return `${formats.date(startOfDay(from))} – ${formats.date(startOfDay(to))}`;
+  }
+
+  const spoken = points.map(
+    (point) => `${titleOf(point)}: ${text.rate(point)}, ${text.sample(point)}`,
+  );
+
+  return (
+    <Section
+      title={t('stats.trend.title')}
+      aside={
+        <Text variant="caption" tone="muted">
+          {t(`stats.trend.units.${unit}`)}
+        </Text>
+      }
+    >
+      <Stack inset>
+        <View
+          accessible
+          role="img"
+          testID="trend"
+          aria-label={[t('stats.trend.title'), ...spoken].join('. ')}
+        >
+          <TrendChart points={points} labelOf={labelOf} />
+        </View>
+      </Stack>
+      <Hint text={t('stats.trend.key', { count: Math.max(...points.map(played)) })} />
+      <Button
+        kind="quiet"
+        testID="trend-list"
+        aria-expanded={isListed}
+        label={t(isListed ? 'stats.trend.hideList' : 'stats.trend.showList')}
+        onPress={() => setIsListed(!isListed)}
+      />
+      {isListed &&
+        [...points]
+          .reverse()
+          .map((point) => (
+            <RateRow
+              key={point.start}
+              title={titleOf(point)}
+              games={point}
+              onPress={() => drillDown(daysOf(point))}
+            />
+          ))}
+    </Section>
+  );
+});
