@@ -1,6 +1,6 @@
 import { hashKey } from '@tanstack/react-query';
-import { router, useIsFocused } from 'expo-router';
-import { useCallback, useEffectEvent, useLayoutEffect, useState } from 'react';
+import { router, useNavigation } from 'expo-router';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import type { MatchFilter } from '@/domain/filter';
 import { useFilter } from '@/services/filter';
 import { useServices } from '@/services/services';
@@ -22,10 +22,8 @@ export function useDrillDown(): [MatchFilter, DrillDown] {
     if (isOnDetour) setShared(detour.before);
     setDetour(null);
   });
-  const isFocused = useIsFocused();
-  useLayoutEffect(() => {
-    if (isFocused) comeBack();
-  }, [isFocused]);
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('focus', () => comeBack()), [navigation]);
 
   const drillDown = useCallback<DrillDown>(
     (conditions) => {
