@@ -1,6 +1,14 @@
+import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
+import Timer from 'lucide-react-native/icons/timer';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { AlarmSection } from './alarm-section';
 import { DataSection } from './data-section';
 import { LanguageSection } from './language-section';
 
@@ -9,7 +17,36 @@ export function SettingsScreen(): ReactNode {
   return (
     <Screen tab testID="settings" title={t('tabs.settings')}>
       <LanguageSection />
+      <AlarmSection />
+      <Section title={t('settings.matches')}>
+        <Row
+          leads
+          testID="open-formats"
+          title={t('formatList.title')}
+          detail={t('settings.formatsHint')}
+          leading={<Icon glyph={Timer} tone="muted" />}
+          onPress={() => router.navigate('/formats')}
+        />
+        <Row
+          leads
+          testID="open-opponents"
+          title={t('opponentList.title')}
+          detail={t('settings.opponentsHint')}
+          leading={<Icon glyph={Users} tone="muted" />}
+          onPress={() => router.navigate('/opponents')}
+        />
+      </Section>
       <DataSection />
+      <Section title={t('settings.app')}>
+        <Row
+          leads
+          testID="open-about"
+          title={t('about.title')}
+          detail={t('settings.aboutHint')}
+          leading={<Icon glyph={Info} tone="muted" />}
+          onPress={() => router.navigate('/about')}
+        />
+      </Section>
     </Screen>
   );
 }

@@ -1,0 +1,11 @@
+import type { Page } from '@playwright/test';
+import { expect, shown, tap } from './test';
+
+/** From any tab to Home. */
+export async function setMinutes(page: Page, formatId: string, minutes: number) {
+  await tap(page, 'tab-settings', 'open-formats', `format-row-${formatId}`);
+  await shown(page, 'format-minutes').fill(`${minutes}`);
+  await tap(page, 'save-format');
+  await expect(shown(page, `format-row-${formatId}`)).toBeVisible();
+  await tap(page, 'back', 'tab-index');
+}

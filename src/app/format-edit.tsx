@@ -1,0 +1,1 @@
+export { FormatEditScreen as default } from '@/features/settings/format-edit-screen';

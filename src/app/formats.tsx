@@ -1,0 +1,1 @@
+export { FormatsScreen as default } from '@/features/settings/formats-screen';

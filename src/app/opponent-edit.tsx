@@ -1,0 +1,1 @@
+export { OpponentEditScreen as default } from '@/features/settings/opponent-edit-screen';

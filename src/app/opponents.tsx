@@ -1,0 +1,1 @@
+export { OpponentsScreen as default } from '@/features/settings/opponents-screen';

@@ -1,0 +1,48 @@
+import Constants from 'expo-constants';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet } from 'react-native';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { Inline, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { RADIUS } from '@/ui/theme';
+
+const CREDITS = ['cards', 'fonts', 'icons'] as const;
+
+export function AboutScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('about.title')}>
+      <Inline inset gap="l">
+        <Image aria-hidden source={require('@assets/icons/icon.png')} style={styles.icon} />
+        <Stack grow>
+          <Text variant="heading">{t('about.name')}</Text>
+          <Text testID="version" tone="muted" selectable>
+            {t('about.version', { version: Constants.expoConfig?.version })}
+          </Text>
+        </Stack>
+      </Inline>
+      <Section title={t('about.unofficialTitle')}>
+        <Stack inset>
+          <Text>{t('about.unofficial')}</Text>
+        </Stack>
+      </Section>
+      <Section title={t('about.privacyTitle')}>
+        <Stack inset>
+          <Text>{t('about.privacy')}</Text>
+        </Stack>
+      </Section>
+      <Section title={t('about.credits')}>
+        {CREDITS.map((credit) => (
+          <Row key={credit} title={t(`about.${credit}Title`)} detail={t(`about.${credit}`)} />
+        ))}
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  icon: { width: 72, height: 72, borderRadius: RADIUS.sheet },
+});

@@ -1,0 +1,84 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import Volume from 'lucide-react-native/icons/volume-2';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommand } from '@/components/use-command';
+import { useLive } from '@/services/live';
+import { changeSettings } from '@/services/settings';
+import { tryAlarm } from '@/services/try-alarm';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { SwitchRow } from '@/ui/switch-row';
+import { toast } from '@/ui/toast';
+import { NotificationsRow } from './notifications-row';
+
+export function AlarmSection(): ReactNode {
+  const { t } = useTranslation();
+  const run = useCommand();
+  const { sound, vibrate } = useLive((state) => state.settings);
+
+  return (
+    <Section title={t('settings.alarm')}>
+      <SwitchRow
+        testID="sound"
+        title={t('settings.sound')}
+        leading={<Icon glyph={Volume} tone="muted" />}
+        value={sound}
+        onChange={(on) => run((services) => changeSettings(services, { sound: on }))}
+      />
+      <SwitchRow
+        testID="vibration"
+        title={t('settings.vibration')}
+        leading={<Icon glyph={Vibrate} tone="muted" />}
+        value={vibrate}
+        onChange={(on) => run((services) => changeSettings(services, { vibrate: on }))}
+      />
+      <TestAlarmRow sound={sound} vibrate={vibrate} />
+      <NotificationsRow />
+    </Section>
+  );
+}
+
+function TestAlarmRow({ sound, vibrate }: { sound: boolean; vibrate: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const run = useCommand();
+  const [ringing, setRinging] = useState(false);
+  const [failed, setFailed] = useState(false);
+
+  async function ring(): Promise<void> {
+    setFailed(false);
+    setRinging(true);
+    await run((services) =>
+      tryAlarm(services, () => {
+        setFailed(true);
+        toast.error(t('settings.soundFailed'));
+      }),
+    );
+    setRinging(false);
+  }
+
+  function detail(): string {
+    if (!sound && !vibrate) return t('settings.onlyFlashes');
+    if (failed) return t('settings.soundFailed');
+    if (!ringing) return t('settings.testHint');
+    return t(sound ? 'settings.ringing' : 'settings.vibrating');
+  }
+
+  const icon = failed ? (
+    <Icon glyph={TriangleAlert} tone="bad" />
+  ) : (
+    <Icon glyph={BellRing} tone={ringing ? 'accentInk' : 'muted'} />
+  );
+  return (
+    <Row
+      testID="test-alarm"
+      title={t('settings.testAlarm')}
+      detail={detail()}
+      leading={icon}
+      onPress={sound || vibrate ? ring : undefined}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useCommand } from '@/components/use-command';
+import { useLive } from '@/services/live';
+import { askForAlerts } from '@/services/timer/alert';
+import { Button } from '@/ui/button';
+import { Icon } from '@/ui/icon';
+import { useRowStyles } from '@/ui/row';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { SPACE } from '@/ui/theme';
+
+/** Says whether the alarm rings while the app is not on screen, and offers the way to make it. */
+export function NotificationsRow(): ReactNode {
+  const { t } = useTranslation();
+  const run = useCommand();
+  const { row } = useRowStyles();
+  const access = useLive((state) => state.alertAccess);
+  const rings = access === 'granted' || access === 'inexact';
+
+  return (
+    <View testID="notifications" style={row}>
+      <Icon glyph={rings ? Bell : BellOff} tone="muted" />
+      <Stack grow>
+        <Text variant="strong">{t('settings.background')}</Text>
+        <Text variant="caption" tone="muted">
+          {t(`settings.access.${access}`)}
+        </Text>
+        {access !== 'granted' && access !== 'unsupported' && (
+          <Button
+            testID="fix-notifications"
+            label={t(`settings.fix.${access}`)}
+            style={styles.fix}
+            onPress={() =>
+              run(
+                access === 'unasked'
+                  ? askForAlerts
+                  : ({ device }) => device.alerts.openSettings(access),
+              )
+            }
+          />
+        )}
+      </Stack>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fix: { alignSelf: 'flex-start', marginVertical: SPACE.s },
+});

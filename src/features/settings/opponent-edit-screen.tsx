@@ -1,0 +1,92 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { FormField } from '@/components/form-field';
+import { MissingScreen } from '@/components/missing-screen';
+import { useCommand } from '@/components/use-command';
+import { useLeaveGuard } from '@/components/use-leave-guard';
+import { nameField } from '@/domain/fields';
+import { nameKey } from '@/domain/names';
+import { changeOpponentName, useOpponents, type Opponent } from '@/services/opponents';
+import { Button } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
+import { useGoBack } from '@/ui/go-back';
+import { Screen } from '@/ui/screen';
+import { Stack } from '@/ui/stack';
+
+const resolver = valibotResolver(v.object({ name: nameField() }));
+
+function findOpponent(opponents: Opponent[], name: string): Opponent | undefined {
+  const key = nameKey(name);
+  return opponents.find((opponent) => nameKey(opponent.name) === key);
+}
+
+export function OpponentEditScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { name = '' } = useLocalSearchParams<{ name?: string }>();
+  const opponents = useOpponents();
+  if (!opponents) return <Screen title={t('opponentForm.title')} />;
+  return <OpponentEditor opponents={opponents} name={name} />;
+}
+
+function OpponentEditor({ opponents, name }: { opponents: Opponent[]; name: string }): ReactNode {
+  const { t } = useTranslation();
+  const run = useCommand();
+  const confirm = useConfirm();
+  const goBack = useGoBack('/opponents');
+  // As they were on opening, since saving takes this name off the list.
+  const [opponent] = useState(() => findOpponent(opponents, name));
+  const { control, formState, handleSubmit } = useForm({
+    resolver,
+    defaultValues: { name: opponent?.name ?? '' },
+  });
+  const release = useLeaveGuard(formState.isDirty);
+  if (!opponent) return <MissingScreen />;
+
+  const confirmMerge = (other: Opponent): Promise<boolean> =>
+    confirm({
+      title: t('opponentForm.mergeTitle'),
+      message: t('opponentForm.mergeMessage', {
+        from: opponent.name,
+        to: other.name,
+        total: opponent.matches + other.matches,
+      }),
+      action: t('opponentForm.merge'),
+    });
+
+  const save = handleSubmit(async (typed) => {
+    const other = findOpponent(opponents, typed.name);
+    const merges = other && other.name !== opponent.name;
+    if (merges && !(await confirmMerge(other))) return;
+    if (!(await run((services) => changeOpponentName(services, opponent.name, typed.name)))) return;
+    release();
+    goBack();
+  });
+
+  return (
+    <Screen
+      title={t('opponentForm.title')}
+      footer={
+        <Button kind="primary" testID="save-opponent" label={t('common.save')} onPress={save} />
+      }
+    >
+      <Stack inset>
+        <FormField
+          control={control}
+          name="name"
+          testID="opponent-new-name"
+          label={t('terms.oppName')}
+          hint={t('opponentForm.hint', { count: opponent.matches })}
+          autoFocus
+          autoCapitalize="words"
+          autoCorrect={false}
+          enterKeyHint="done"
+          onSubmitEditing={() => save()}
+        />
+      </Stack>
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import SearchX from 'lucide-react-native/icons/search-x';
+import Users from 'lucide-react-native/icons/users';
+import { useMemo, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MAX_LENGTH } from '@/domain/limits';
+import { matcher } from '@/domain/text';
+import { useOpponents, type Opponent } from '@/services/opponents';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { List } from '@/ui/list';
+import { Row } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { SearchField } from '@/ui/search-field';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+export function OpponentsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const opponents = useOpponents();
+  const count = opponents?.length;
+
+  return (
+    <Screen
+      scroll={false}
+      title={t('opponentList.title')}
+      subtitle={count ? t('opponentList.people', { count }) : undefined}
+    >
+      {count === 0 && (
+        <EmptyState
+          icon={Users}
+          title={t('opponentList.none')}
+          message={t('opponentList.noneHint')}
+        >
+          <Button
+            kind="primary"
+            label={t('home.newMatch')}
+            onPress={() => router.navigate('/new-match')}
+          />
+        </EmptyState>
+      )}
+      {!!count && <OpponentList opponents={opponents} />}
+    </Screen>
+  );
+}
+
+/** In alphabetical order, which puts two spellings of one person next to each other. */
+function OpponentList({ opponents }: { opponents: Opponent[] }): ReactNode {
+  const { t, i18n } = useTranslation();
+  const [query, setQuery] = useState('');
+  const sorted = useMemo(() => {
+    const collator = new Intl.Collator(i18n.language);
+    return [...opponents].sort((a, b) => collator.compare(a.name, b.name));
+  }, [opponents, i18n.language]);
+  const isFound = matcher(query);
+
+  return (
+    <Stack grow gap="s">
+      <Stack inset>
+        <SearchField
+          testID="opponent-search"
+          label={t('opponentList.search')}
+          maxLength={MAX_LENGTH.search}
+          value={query}
+          onChangeText={setQuery}
+        />
+      </Stack>
+      <List
+        items={sorted.filter(({ name }) => isFound(name))}
+        dataKey={query}
+        keyOf={({ name }) => name}
+        empty={
+          <EmptyState icon={SearchX} title={t('opponentList.notFound')}>
+            <Button label={t('common.clearSearch')} onPress={() => setQuery('')} />
+          </EmptyState>
+        }
+        render={({ name, matches }) => (
+          <Row
+            leads
+            testID="opponent-row"
+            title={name}
+            trailing={
+              <Text variant="caption" tone="muted">
+                {t('terms.matches', { count: matches })}
+              </Text>
+            }
+            onPress={() => router.navigate({ pathname: '/opponent-edit', params: { name } })}
+          />
+        )}
+      />
+    </Stack>
+  );
+}
