@@ -1,0 +1,88 @@
+/** How players write results, rounds and the like, in English and German. */
+import { RANGE } from '../limits';
+import { matchOutcome, type Outcome, type Side } from '../results';
+import { vocabulary, wordKey } from './words';
+
+const resultWord = vocabulary({
+  win: 'win, w, won, wins, victory, sieg, s, gewonnen, g',
+  loss: 'loss, l, lost, lose, loose, defeat, niederlage, n, verloren, v',
+  draw: 'draw, d, drawn, drew, tie, tied, t, unentschieden, u, remis',
+  bye: 'bye, freilos, bye freilos',
+});
+
+/** Up to four games each way: more is a life total, not a score. */
+const SCORE = /^([^\d]*)([0-4]) ?[-–:] ?([0-4])(?: ?[-–:] ?([0-4]))?([^\d]*)$/;
+
+/** The outcomes of a match's games. A score does not give their order, so the winner takes the last. */
+export function readResult(cell: string): Outcome[] | 'bye' | null {
+  const word = resultWord(cell);
+  if (word) return word === 'bye' ? word : [word];
+
+  const score = SCORE.exec(cell.trim());
+  if (!score) return null;
+  const [wins = 0, losses = 0, draws = 0] = score.slice(2, 5).map((count) => Number(count ?? 0));
+  const overall = matchOutcome({ wins, losses, draws }) ?? 'draw';
+  const beside = `${score[1]}${score[5]}`;
+  if (wordKey(beside) !== '' && resultWord(beside) !== overall) return null;
+
+  const times = (count: number, outcome: Outcome): Outcome[] => Array(count).fill(outcome);
+  const [won, lost] = [times(wins, 'win'), times(losses, 'loss')];
+  const [leader, other] = overall === 'loss' ? [lost, won] : [won, lost];
+  const games = [...leader.slice(1), ...other, ...times(draws, 'draw'), ...leader.slice(0, 1)];
+  return games.length > 0 ? games : ['draw'];
+}
+
+export interface Round {
+  /** For a play-off round it only orders them; the real number follows the event's Swiss rounds. */
+  number: number;
+  playoff: boolean;
+}
+
+const STAGES = ['top16', 'top8', 'top4', 'final'] as const;
+
+const stage = vocabulary({
+  top16: 'top 16, t16, achtelfinale',
+  top8: 'top 8, t8, qf, quarters, quarterfinal, quarterfinals, vf, viertelfinale',
+  top4: 'top 4, t4, sf, semi, semis, semifinal, semifinals, hf, halbfinale',
+  final: 'top 2, f, final, finals, finale',
+});
+
+/** A whole number from 1 to 99, also as a spreadsheet's "2.0". */
+export function readCount(cell: string): number | null {
+  const count = Number(/^(\d\d?)(?:[.,]0*)?$/.exec(cell.trim())?.[1]);
+  return count >= RANGE.round.min ? count : null;
+}
+
+export function readRound(cell: string): Round | null {
+  const text = cell.trim().replace(/^(round|runde|swiss|rd|r)[\s.#]*|\s*runde$/gi, '');
+  const named = stage(text);
+  if (named) return { number: RANGE.round.max + 1 + STAGES.indexOf(named), playoff: true };
+
+  const digits = text.replace(/^p(lay-?offs?)?\s*/i, '');
+  const number = readCount(digits);
+  return number === null ? null : { number, playoff: digits !== text };
+}
+
+const YES = 'yes, y, ja, j, true, wahr, x, 1';
+const NO = 'no, n, nein, false, falsch, 0';
+
+const answer = vocabulary({ yes: YES, no: NO });
+
+export function readYesNo(cell: string): boolean | null {
+  const given = answer(cell);
+  return given ? given === 'yes' : null;
+}
+
+export const readFirstPlayer = vocabulary<Side>({
+  me: `${YES}, me, i, ich, first, 1st, erster, play, on the play`,
+  opp: `${NO}, opp, opponent, them, gegner, 2, second, 2nd, zweiter, draw, on the draw`,
+});
+
+const placeholder = vocabulary({
+  unknown: 'unknown, unknown hero, not known, unbekannt, unbekannter held, n/a, k.A.',
+});
+
+/** "Unknown", "n/a", a dash or a question mark. */
+export function saysNothing(cell: string): boolean {
+  return wordKey(cell) === '' || placeholder(cell) !== undefined;
+}

@@ -1,0 +1,115 @@
+import { parse } from 'date-fns/parse';
+import { parseISO } from 'date-fns/parseISO';
+import { dayOf, type Day } from '../days';
+import { fold } from '../text';
+
+export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+export type DateOrder = (typeof DATE_ORDERS)[number];
+
+export interface Moment {
+  day: Day;
+  /** Null when the file gives only the day. */
+  at: number | null;
+}
+
+const LONGEST_DATE = 60;
+const YEARS = { min: 1970, max: 2099 };
+
+/** Makes 2019 to 2099 of two-digit years. The game is no older, so "26-10-03" is not 2003. */
+const CENTURY = new Date(2069, 0);
+
+const NUMBERED: Record<DateOrder, string[]> = {
+  dayFirst: ['d M yyyy', 'd M yy'],
+  monthFirst: ['M d yyyy', 'M d yy'],
+};
+const IN_EITHER_ORDER = ['yyyy M d', 'd MMM yyyy', 'MMM d yyyy', 'd MMM yy', 'MMM d yy'];
+const CLOCKS = ['H:mm', 'H:mm:ss', 'H:mm:ss.SSS', 'h:mma', 'h:mm:ssa', 'ha'];
+
+const GERMAN_MONTHS: Record<string, string> = {
+  mrz: 'mar',
+  mae: 'mar',
+  mai: 'may',
+  okt: 'oct',
+  dez: 'dec',
+};
+
+const WITH_ZONE = /^\d{4}-\d\d-\d\d[T ][\d:.]+(Z|[+-]\d\d(:?\d\d)?)$/;
+const TIME_AT_END =
+  /(?:T|\s|\s(?:at|um)\s)(\d\d?:[\d:.]+(?:\s*(?:[ap]\.?m\.?|uhr))?|\d\d?\s*(?:[ap]\.?m\.?|uhr)|noon|midnight)$/i;
+const WEEKDAY = /^(mo|tu|we|th|fr|sa|su|di|mi|do|so)[a-z]* /;
+
+function firstFit(text: string, patterns: string[], reference: Date): Date | null {
+  for (const pattern of patterns) {
+    const date = parse(text, pattern, reference);
+    if (date.getFullYear() >= YEARS.min && date.getFullYear() <= YEARS.max) return date;
+  }
+  return null;
+}
+
+/** "Sa., 3. Okt. 2026" and "Oct 3rd, 2026" become "3 oct 2026" and "oct 3 2026". */
+function plainDay(text: string): string {
+  return fold(text.replace(/[\s\p{P}]+/gu, ' '))
+    .trim()
+    .replace(WEEKDAY, '')
+    .replace(/(\d)(st|nd|rd|th)\b/, '$1')
+    .replace(/([a-z]{3})[a-z]*/, (_, month: string) => GERMAN_MONTHS[month] ?? month)
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3');
+}
+
+/** That time of day on the day of `date`. Null for what is not a time. */
+export function readTime(text: string, date: number): number | null {
+  const clock = text
+    .toLowerCase()
+    .replace(/\s|uhr/g, '')
+    .replace(/([ap])\.?m\.?/, '$1m')
+    .replace('noon', '12:00')
+    .replace('midnight', '0:00')
+    .replace(/^\d\d?$/, '$&:00');
+  return firstFit(clock, CLOCKS, new Date(date))?.getTime() ?? null;
+}
+
+/** A date with or without a time, which is local unless it names its zone. */
+export function readDate(cell: string, order: DateOrder): Moment | null {
+  const text = cell.trim();
+  if (text.length > LONGEST_DATE || !/\d/.test(text)) return null;
+
+  const time = TIME_AT_END.exec(text);
+  const isZoned = WITH_ZONE.test(text);
+  const dayText = text.slice(0, isZoned ? 10 : time?.index);
+  const date = firstFit(plainDay(dayText), [...NUMBERED[order], ...IN_EITHER_ORDER], CENTURY);
+  if (!date) return null;
+  if (!isZoned && !time?.[1]) return { day: dayOf(date.getTime()), at: null };
+
+  const at = time?.[1] ? readTime(time[1], date.getTime()) : parseISO(text).getTime();
+  return at === null || Number.isNaN(at) ? null : { day: dayOf(at), at };
+}
+
+export function isDate(cell: string): boolean {
+  return DATE_ORDERS.some((order) => readDate(cell, order) !== null);
+}
+
+export interface OrderFinding {
+  /** Null when there is nothing to go by. */
+  order: DateOrder | null;
+  /** Set when the player should be asked: a cell, and the two days that it may mean. */
+  doubt: { text: string; days: Record<DateOrder, Day> } | null;
+}
+
+/** One date such as 17/10/2026 settles the order for the whole column. */
+export function findDateOrder(cells: string[]): OrderFinding {
+  const proven = new Set<DateOrder>();
+  let doubt: OrderFinding['doubt'] = null;
+
+  for (const text of new Set(cells)) {
+    if (!/(^|\D)\d\d?\W+\d\d?\W+\d/.test(text.slice(0, 24)) || /^\s*\d{4}/.test(text)) continue;
+    const [dayFirst, monthFirst] = DATE_ORDERS.map((order) => readDate(text, order)?.day);
+    if (dayFirst === monthFirst) continue;
+    if (dayFirst && monthFirst) doubt ??= { text: text.trim(), days: { dayFirst, monthFirst } };
+    else proven.add(dayFirst ? 'dayFirst' : 'monthFirst');
+  }
+
+  const [first = 'dayFirst'] = proven;
+  if (proven.size === 1 || !doubt) return { order: first, doubt: null };
+  // Whoever writes dates with dots nearly always puts the day first.
+  return { order: /\d\.\s?\d/.test(doubt.text) ? 'dayFirst' : null, doubt };
+}

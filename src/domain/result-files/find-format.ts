@@ -1,0 +1,32 @@
+import type { Format } from '../format';
+import { nameKey } from '../names';
+import { fold } from '../text';
+import { vocabulary, wordKey } from './words';
+
+const abbreviated = vocabulary({
+  'classic-constructed': 'cc, classic, constructed, classic const',
+  'living-legend': 'll, living legends',
+  'silver-age': 'sa, sage, silver',
+  draft: 'booster draft',
+  sealed: 'sealed deck',
+  casual: 'friendly, kitchen table',
+});
+
+export function findFormat(formats: Format[], name: string): Format | undefined {
+  const key = wordKey(name);
+  return (
+    formats.find((format) => nameKey(format.name) === nameKey(name)) ??
+    formats.find((format) => format.id === abbreviated(name)) ??
+    formats.find((format) => key !== '' && wordKey(format.name) === key)
+  );
+}
+
+/** The one format that an event's name mentions, as in "Friday Armory (Blitz)". */
+export function formatInTitle(formats: Format[], title: string): Format | undefined {
+  const words = ` ${fold(title.replace(/[\s\p{P}]+/gu, ' '))} `;
+  const mentioned = formats.filter(
+    ({ id, name }) =>
+      words.includes(` ${fold(name)} `) || (id === 'classic-constructed' && words.includes(' cc ')),
+  );
+  return mentioned.length === 1 ? mentioned[0] : undefined;
+}

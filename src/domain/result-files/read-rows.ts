@@ -1,0 +1,157 @@
+import { startOfDay, type Day } from '../days';
+import { MAX_LENGTH } from '../limits';
+import { tidyName } from '../names';
+import type { Outcome, Side } from '../results';
+import { storable } from '../text';
+import {
+  readCount,
+  readFirstPlayer,
+  readResult,
+  readRound,
+  readYesNo,
+  saysNothing,
+  type Round,
+} from './cells';
+import { readDate, readTime, type DateOrder, type Moment } from './dates';
+import { cellOf, isBlank, type Field, type RowProblem, type Sheet, type SheetRow } from './sheet';
+import { remembering } from './words';
+
+export interface RowGame {
+  number: number | null;
+  outcome: Outcome | null;
+  firstPlayer: Side | null;
+  note: string;
+}
+
+/** A row that could be read. Its heroes, format and event are still only names. */
+export interface ResultRow extends Moment {
+  /** The match's id in the app that wrote the file. */
+  givenId: string | null;
+  event: { name: string; date: Day } | null;
+  round: Round | null;
+  format: string | null;
+  myHero: string | null;
+  oppHero: string | null;
+  oppName: string | null;
+  bye: boolean;
+  games: RowGame[];
+  note: string;
+  wentToTime: boolean | null;
+}
+
+export interface UnreadableRow {
+  place: number;
+  problem: RowProblem;
+}
+
+const MAX_ID_LENGTH = 400;
+const GEM_ID = / ?\(\d{4,}\)$/;
+
+class Unreadable {
+  constructor(readonly problem: RowProblem) {}
+}
+
+function within(max: number, field: Field, text: string): string {
+  if (text.length > max) throw new Unreadable({ kind: 'tooLong', field, max });
+  return text;
+}
+
+/** Official event names run long, and often differ only at the end: "… Flight 2". */
+function shortened(name: string): string {
+  if (name.length <= MAX_LENGTH.name) return name;
+  const tail = 20;
+  return storable(`${name.slice(0, MAX_LENGTH.name - tail - 1)}…${name.slice(-tail)}`);
+}
+
+function rowReader({ source, columns }: Sheet, order: DateOrder): (row: SheetRow) => ResultRow {
+  const date = remembering((text) => readDate(text, order));
+  const result = remembering(readResult);
+  const round = remembering(readRound);
+  const firstPlayer = remembering(readFirstPlayer);
+  const yesNo = remembering(readYesNo);
+  const isVoid = remembering(saysNothing);
+  const tidy = remembering(tidyName);
+
+  return (row) => {
+    if (row.problem) throw new Unreadable(row.problem);
+    const cell = (field: Field): string => cellOf(row, columns[field]);
+    const givenId = within(MAX_ID_LENGTH, 'id', storable(cell('id'))) || null;
+    // What the app wrote is taken as it stands: there, an opponent may be called "Bye".
+    const isExact = source === 'own' && givenId !== null;
+
+    function required<Value>(field: Field, read: (text: string) => Value | null): Value {
+      const text = cell(field);
+      if (isBlank(text)) throw new Unreadable({ kind: 'missing', field });
+      const value = read(text);
+      if (value === null) throw new Unreadable({ kind: 'unreadable', field, text: text.trim() });
+      return value;
+    }
+    function optional<Value>(field: Field, read: (text: string) => Value | null): Value | null {
+      return isVoid(cell(field)) ? null : required(field, read);
+    }
+    function stated(field: Field): string | null {
+      return !isExact && isVoid(cell(field)) ? null : tidy(cell(field));
+    }
+    function name(field: Field, text = stated(field)): string | null {
+      return text ? within(MAX_LENGTH.name, field, text) : null;
+    }
+    function note(field: Field): string {
+      return within(MAX_LENGTH.note, field, isExact ? cell(field) : cell(field).trim());
+    }
+
+    const moment = required('date', date);
+    const at = optional('time', (text) => readTime(text, startOfDay(moment.day))) ?? moment.at;
+    const eventName = stated('event');
+    const eventDate = optional('eventDate', date)?.day ?? moment.day;
+    const opponent = isExact ? stated('oppName') : stated('oppName')?.replace(GEM_ID, '');
+
+    const facedNobody =
+      !isExact && [opponent, cell('oppHero')].some((c) => result(c ?? '') === 'bye');
+    const isUndecided = isExact && isBlank(cell('result'));
+    const outcomes = facedNobody ? 'bye' : isUndecided ? null : required('result', result);
+    const bye = outcomes === 'bye';
+
+    const number = readCount(cell('game'));
+    const games = (bye ? [] : (outcomes ?? (number ? [null] : []))).map((outcome, index) => ({
+      outcome,
+      number: outcomes && outcomes.length > 1 ? null : number,
+      firstPlayer: index === 0 ? (firstPlayer(cell('firstPlayer')) ?? null) : null,
+      note: index === 0 ? note('gameNote') : '',
+    }));
+
+    return {
+      givenId,
+      day: moment.day,
+      at,
+      event: eventName ? { name: shortened(eventName), date: eventDate } : null,
+      round: optional('round', round),
+      format: name('format'),
+      myHero: name('myHero'),
+      oppHero: bye && !isExact ? null : name('oppHero'),
+      oppName: bye && !isExact ? null : name('oppName', opponent ?? null),
+      bye,
+      games,
+      note: note('note'),
+      wentToTime: yesNo(cell('wentToTime')),
+    };
+  };
+}
+
+/** Every row of the sheet ends up in one of the two lists. */
+export function readRows(
+  sheet: Sheet,
+  order: DateOrder,
+): { rows: ResultRow[]; unreadable: UnreadableRow[] } {
+  const read = rowReader(sheet, order);
+  const rows: ResultRow[] = [];
+  const unreadable: UnreadableRow[] = [];
+  for (const row of sheet.rows) {
+    try {
+      rows.push(read(row));
+    } catch (error) {
+      if (!(error instanceof Unreadable)) throw error;
+      unreadable.push({ place: row.place, problem: error.problem });
+    }
+  }
+  return { rows, unreadable };
+}

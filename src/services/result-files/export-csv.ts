@@ -1,0 +1,47 @@
+import { getLocales } from 'expo-localization';
+import { listGameLines } from '@/db/result-files/game-lines';
+import { dayOf } from '@/domain/days';
+import type { MatchFilter } from '@/domain/filter';
+import { csvHeader, csvLines, type CsvDialect } from '@/domain/result-files/write-csv';
+import { i18n } from '@/i18n/i18n';
+import type { OutgoingFile } from '../backup/files';
+import type { Services } from '../services';
+
+/** Excel splits at semicolons wherever the comma is the decimal sign, and at commas elsewhere. */
+function delimiter(): CsvDialect['delimiter'] {
+  const inLanguage = new Intl.NumberFormat(i18n.language).format(0.5);
+  const inRegion = getLocales()[0].decimalSeparator;
+  return inLanguage.includes(',') || inRegion === ',' ? ';' : ',';
+}
+
+function dialect(): CsvDialect {
+  const { t } = i18n;
+  return {
+    delimiter: delimiter(),
+    headers: t('resultFiles.fields', { returnObjects: true }),
+    words: {
+      ...t('outcomes', { returnObjects: true }),
+      ...t('sides', { returnObjects: true }),
+      bye: t('terms.bye'),
+      yes: t('resultFiles.yes'),
+      no: t('resultFiles.no'),
+    },
+  };
+}
+
+/** The matches that pass the filter, one row a game, in the app's language. */
+export function csvFile({ db, device }: Services, filter: MatchFilter): OutgoingFile {
+  return {
+    name: `life-counter-games-${dayOf(device.clock.now())}.csv`,
+    mimeType: 'text/csv',
+    async content(write) {
+      const language = dialect();
+      await write(csvHeader(language));
+      let page = await listGameLines(db, filter);
+      while (page.length > 0) {
+        await write(csvLines(page, language));
+        page = await listGameLines(db, filter, page.at(-1));
+      }
+    },
+  };
+}
