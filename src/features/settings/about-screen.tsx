@@ -1,7 +1,9 @@
 import Constants from 'expo-constants';
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { Image, Linking, StyleSheet } from 'react-native';
+import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -9,7 +11,11 @@ import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { RADIUS } from '@/ui/theme';
 
-const CREDITS = ['cards', 'fonts', 'icons'] as const;
+const CREDITS = [
+  { credit: 'cards', url: 'https://github.com/fabrary/cards' },
+  { credit: 'fonts', url: 'https://github.com/jpt/barlow' },
+  { credit: 'icons', url: 'https://lucide.dev' },
+] as const;
 
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
@@ -35,8 +41,15 @@ export function AboutScreen(): ReactNode {
         </Stack>
       </Section>
       <Section title={t('about.credits')}>
-        {CREDITS.map((credit) => (
-          <Row key={credit} title={t(`about.${credit}Title`)} detail={t(`about.${credit}`)} />
+        {CREDITS.map(({ credit, url }) => (
+          <Row
+            key={credit}
+            role="link"
+            title={t(`about.${credit}Title`)}
+            detail={t(`about.${credit}`)}
+            trailing={<Icon glyph={ExternalLink} size={18} tone="muted" />}
+            onPress={() => Linking.openURL(url).catch(console.warn)}
+          />
         ))}
       </Section>
     </Screen>

@@ -1,4 +1,5 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
+import Play from 'lucide-react-native/icons/play';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Vibrate from 'lucide-react-native/icons/vibrate';
 import Volume from 'lucide-react-native/icons/volume-2';
@@ -47,6 +48,7 @@ function TestAlarmRow({ sound, vibrate }: { sound: boolean; vibrate: boolean }):
   const run = useCommand();
   const [ringing, setRinging] = useState(false);
   const [failed, setFailed] = useState(false);
+  const canRing = sound || vibrate;
 
   async function ring(): Promise<void> {
     setFailed(false);
@@ -61,7 +63,7 @@ function TestAlarmRow({ sound, vibrate }: { sound: boolean; vibrate: boolean }):
   }
 
   function detail(): string {
-    if (!sound && !vibrate) return t('settings.onlyFlashes');
+    if (!canRing) return t('settings.onlyFlashes');
     if (failed) return t('settings.soundFailed');
     if (!ringing) return t('settings.testHint');
     return t(sound ? 'settings.ringing' : 'settings.vibrating');
@@ -78,7 +80,8 @@ function TestAlarmRow({ sound, vibrate }: { sound: boolean; vibrate: boolean }):
       title={t('settings.testAlarm')}
       detail={detail()}
       leading={icon}
-      onPress={sound || vibrate ? ring : undefined}
+      trailing={canRing && <Icon glyph={Play} tone={ringing ? 'muted' : 'accentInk'} />}
+      onPress={canRing ? ring : undefined}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '@/components/use-command';
@@ -32,14 +33,6 @@ export function FormatsScreen(): ReactNode {
     if (await confirm({ title, message, action })) await run(resetRoundLengths);
   }
 
-  const reset = builtIn.some(isChanged) && (
-    <Button
-      kind="quiet"
-      testID="reset-formats"
-      label={t('formatList.resetAll')}
-      onPress={resetAll}
-    />
-  );
   const add = (
     <Button
       kind="primary"
@@ -52,10 +45,19 @@ export function FormatsScreen(): ReactNode {
 
   return (
     <Screen title={t('formatList.title')} footer={add}>
-      <Section title={t('formatList.builtIn')} aside={reset}>
+      <Section title={t('formatList.builtIn')}>
         {builtIn.map((format) => (
           <FormatRow key={format.id} format={format} />
         ))}
+        {builtIn.some(isChanged) && (
+          <Button
+            kind="quiet"
+            testID="reset-formats"
+            icon={RotateCcw}
+            label={t('formatList.resetAll')}
+            onPress={resetAll}
+          />
+        )}
       </Section>
       <Section title={t('formatList.own')}>
         {own.map((format) => (

@@ -132,7 +132,7 @@ export const de: typeof en = {
       'Du spielst Cube oder mit Hausregeln? Leg ein Format mit eigenem Timer und eigener Statistik an.',
     add: 'Neues Format',
     standard: 'Standard: {{minutes}} Min.',
-    resetAll: 'Zurücksetzen',
+    resetAll: 'Alle zurücksetzen',
     resetTitle: 'Rundenzeiten zurücksetzen?',
     resetMessage:
       'Alle mitgelieferten Formate bekommen wieder ihre Standardzeit. Deine eigenen bleiben.',
