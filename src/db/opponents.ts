@@ -4,6 +4,8 @@ import type { Db } from './schema';
 export interface Opponent {
   name: string;
   matches: number;
+  /** One of their matches. It stands for them in an address, where a name would leave the device. */
+  matchId: string;
 }
 
 /** The columns for a typed name. A person who is already known keeps their spelling. */
@@ -24,16 +26,19 @@ export async function opponentColumns(
 }
 
 /** Everyone who was played, the most recent first. */
-export async function listOpponents(db: Db): Promise<Opponent[]> {
-  const rows = await db
+export function listOpponents(db: Db): Promise<Opponent[]> {
+  return db
     .selectFrom('matches')
-    .select(({ fn }) => ['oppName as name', fn.countAll<number>().as('matches')])
+    .select(({ fn }) => [
+      'oppName as name',
+      fn.countAll<number>().as('matches'),
+      fn.min('id').as('matchId'),
+    ])
     .where('oppKey', 'is not', null)
     .groupBy('oppKey')
     .orderBy(({ fn }) => fn.max('startedAt'), 'desc')
     .$narrowType<{ name: string }>()
     .execute();
-  return rows;
 }
 
 /** Renaming onto a name that is taken makes the two one person, under the new spelling. */

@@ -19,26 +19,26 @@ import { Stack } from '@/ui/stack';
 
 const resolver = valibotResolver(v.object({ name: nameField() }));
 
-function findOpponent(opponents: Opponent[], name: string): Opponent | undefined {
-  const key = nameKey(name);
-  return opponents.find((opponent) => nameKey(opponent.name) === key);
+interface Props {
+  opponents: Opponent[];
+  matchId?: string;
 }
 
 export function OpponentEditScreen(): ReactNode {
   const { t } = useTranslation();
-  const { name = '' } = useLocalSearchParams<{ name?: string }>();
+  const { matchId } = useLocalSearchParams<{ matchId?: string }>();
   const opponents = useOpponents();
   if (!opponents) return <Screen title={t('opponentForm.title')} />;
-  return <OpponentEditor opponents={opponents} name={name} />;
+  return <OpponentEditor opponents={opponents} matchId={matchId} />;
 }
 
-function OpponentEditor({ opponents, name }: { opponents: Opponent[]; name: string }): ReactNode {
+function OpponentEditor({ opponents, matchId }: Props): ReactNode {
   const { t } = useTranslation();
   const run = useCommand();
   const confirm = useConfirm();
   const goBack = useGoBack('/opponents');
-  // As they were on opening, since saving takes this name off the list.
-  const [opponent] = useState(() => findOpponent(opponents, name));
+  // As they were on opening, since a merge takes this person off the list.
+  const [opponent] = useState(() => opponents.find((known) => known.matchId === matchId));
   const { control, formState, handleSubmit } = useForm({
     resolver,
     defaultValues: { name: opponent?.name ?? '' },
@@ -58,7 +58,7 @@ function OpponentEditor({ opponents, name }: { opponents: Opponent[]; name: stri
     });
 
   const save = handleSubmit(async (typed) => {
-    const other = findOpponent(opponents, typed.name);
+    const other = opponents.find(({ name }) => nameKey(name) === nameKey(typed.name));
     const merges = other && other.name !== opponent.name;
     if (merges && !(await confirmMerge(other))) return;
     if (!(await run((services) => changeOpponentName(services, opponent.name, typed.name)))) return;

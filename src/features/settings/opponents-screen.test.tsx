@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { fakeDevice } from '@/testing/fake-device';
 import { openTestServices, playMatch } from '@/testing/play';
 import { press, renderApp, type } from '@/testing/render-app';
+
+// A list takes no presses until it has measured its rows.
+View.prototype.measure.mockImplementation((report) => report(0, 0, 390, 56, 0, 0));
 
 async function renderOpponents(...names) {
   const services = await openTestServices();

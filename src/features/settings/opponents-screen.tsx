@@ -74,7 +74,7 @@ function OpponentList({ opponents }: { opponents: Opponent[] }): ReactNode {
             <Button label={t('common.clearSearch')} onPress={() => setQuery('')} />
           </EmptyState>
         }
-        render={({ name, matches }) => (
+        render={({ name, matches, matchId }) => (
           <Row
             leads
             testID="opponent-row"
@@ -84,7 +84,7 @@ function OpponentList({ opponents }: { opponents: Opponent[] }): ReactNode {
                 {t('terms.matches', { count: matches })}
               </Text>
             }
-            onPress={() => router.navigate({ pathname: '/opponent-edit', params: { name } })}
+            onPress={() => router.navigate({ pathname: '/opponent-edit', params: { matchId } })}
           />
         )}
       />
