@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Coffee from 'lucide-react-native/icons/coffee';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,9 +7,12 @@ import type { MatchSummary } from '@/domain/match';
 import { matchOutcome, played, recordText } from '@/domain/results';
 import { useFormats } from '@/i18n/formats';
 import { useFormat, useHero } from '@/services/live';
+import { Icon } from '@/ui/icon';
 import { useRowStyles } from '@/ui/row';
+import { Slant } from '@/ui/slant';
 import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { HeroMark } from './hero-mark';
 import { useHeroText } from './hero-text';
@@ -18,6 +22,17 @@ interface Props {
   match: MatchSummary;
   /** What the list around it already says. */
   omit?: 'date' | 'event';
+}
+
+const MARK = 30;
+
+/** As wide as the two heroes whose place it takes. */
+function ByeMark(): ReactNode {
+  return (
+    <Slant width={70} height={MARK} color={useColors().raised}>
+      <Icon glyph={Coffee} size={17} tone="muted" />
+    </Slant>
+  );
 }
 
 /** A finished match in a list. It opens Match detail. */
@@ -35,8 +50,8 @@ export const MatchRow = memo(function MatchRow({ match, omit }: Props): ReactNod
   const title = match.bye ? t('terms.bye') : t('terms.versus', { name: rival });
   const players = [mine?.name, theirs && match.oppName].filter(Boolean).join(' · ');
   const setting = [
-    omit !== 'event' && match.eventName,
     match.round && t('terms.round', { round: match.round }),
+    omit !== 'event' && match.eventName,
     (omit === 'event' || !match.eventName) && format?.name,
     omit === undefined && formats.date(match.startedAt),
   ];
@@ -52,8 +67,14 @@ export const MatchRow = memo(function MatchRow({ match, omit }: Props): ReactNod
       onPress={() => router.navigate({ pathname: '/match-detail', params: { id: match.id } })}
     >
       <Inline style={styles.marks}>
-        <HeroMark hero={mine} size={30} />
-        <HeroMark hero={theirs} size={30} />
+        {match.bye ? (
+          <ByeMark />
+        ) : (
+          <>
+            <HeroMark hero={mine} size={MARK} />
+            <HeroMark hero={theirs} size={MARK} />
+          </>
+        )}
       </Inline>
       <Stack grow>
         <Text variant="strong" numberOfLines={1}>

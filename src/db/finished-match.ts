@@ -1,8 +1,11 @@
+import type { Standing } from '@/domain/event';
 import type { FinishedMatch, LoggedGame } from '@/domain/finished-match';
 import type { LifeEvent } from '@/domain/life';
+import { readStanding } from './events';
 import type { Db } from './schema';
 
-export interface MatchWithLog extends FinishedMatch {
+export interface MatchDetail extends FinishedMatch {
+  event: Standing | null;
   games: LoggedGame[];
 }
 
@@ -38,9 +41,10 @@ async function readLog(db: Db, gameKey: number): Promise<LifeEvent[]> {
   return rows.map((row) => ({ ...row, undone: row.undone === 1 }));
 }
 
-export async function readMatchWithLog(db: Db, id: string): Promise<MatchWithLog | null> {
+export async function readMatchDetail(db: Db, id: string): Promise<MatchDetail | null> {
   const match = await readFinishedMatch(db, id);
   if (!match) return null;
+  const event = match.eventId === null ? null : await readStanding(db, match.eventId);
   const games = match.games.map(async (game) => ({ ...game, events: await readLog(db, game.key) }));
-  return { ...match, games: await Promise.all(games) };
+  return { ...match, event, games: await Promise.all(games) };
 }

@@ -1,19 +1,27 @@
 import { dayOf, type Day } from './days';
+import { matchRecord } from './event';
 import type { MatchSummary } from './match';
+import type { Tally } from './results';
 
-export interface HistoryDay {
+export interface DayHeading {
   day: Day;
-  matches: MatchSummary[];
+  /** Null while more of the day's matches may follow on a page that is not read yet. */
+  record: Tally | null;
 }
 
-/** Groups matches that are already in order of time. */
-export function byDay(matches: MatchSummary[]): HistoryDay[] {
-  const days: HistoryDay[] = [];
+export type HistoryItem = DayHeading | MatchSummary;
+
+/** Matches that are in order of time, with a heading before each day's first. */
+export function historyItems(matches: MatchSummary[], isComplete: boolean): HistoryItem[] {
+  const days = new Map<Day, MatchSummary[]>();
   for (const match of matches) {
     const day = dayOf(match.startedAt);
-    const current = days.at(-1);
-    if (current?.day === day) current.matches.push(match);
-    else days.push({ day, matches: [match] });
+    const played = days.get(day) ?? [];
+    played.push(match);
+    days.set(day, played);
   }
-  return days;
+  return [...days].flatMap(([day, played], index) => {
+    const isWhole = isComplete || index < days.size - 1;
+    return [{ day, record: isWhole ? matchRecord(played) : null }, ...played];
+  });
 }

@@ -1,4 +1,4 @@
-import { readFinishedMatch, readMatchWithLog, type MatchWithLog } from '@/db/finished-match';
+import { readFinishedMatch, readMatchDetail, type MatchDetail } from '@/db/finished-match';
 import { listMatches } from '@/db/match-list';
 import type { MatchFilter } from '@/domain/filter';
 import type { FinishedMatch } from '@/domain/finished-match';
@@ -6,7 +6,7 @@ import type { MatchSummary } from '@/domain/match';
 import { usePages, type Pages } from './pages';
 import { useRead } from './read';
 
-export type { MatchWithLog };
+export type { MatchDetail };
 
 /** Finished matches, newest first. */
 export function useHistory(filter: MatchFilter): Pages<MatchSummary> {
@@ -20,6 +20,6 @@ export function useFinishedMatch(id: string): FinishedMatch | null | undefined {
   return useRead(['finishedMatch', id], (db) => readFinishedMatch(db, id));
 }
 
-export function useMatchWithLog(id: string): MatchWithLog | null | undefined {
-  return useRead(['matchWithLog', id], (db) => readMatchWithLog(db, id));
+export function useMatchDetail(id: string): MatchDetail | null | undefined {
+  return useRead(['matchDetail', id], (db) => readMatchDetail(db, id));
 }

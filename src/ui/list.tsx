@@ -10,6 +10,8 @@ interface Props<Item> {
   /** Changing it starts the list afresh from the top, as for a new filter. */
   dataKey?: string;
   itemHeight?: number;
+  /** For a list that is flung: draws a screenful ahead, so that no row arrives blank. */
+  long?: boolean;
   header?: ReactElement;
   footer?: ReactElement;
   empty?: ReactElement;
@@ -28,6 +30,7 @@ export function List<Item>(props: Props<Item>): ReactNode {
       // Rows follow whatever `render` has closed over.
       extraData={render}
       estimatedItemSize={itemHeight}
+      drawDistance={props.long ? LONG_DRAW_DISTANCE : undefined}
       recycleItems={false}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
@@ -40,6 +43,8 @@ export function List<Item>(props: Props<Item>): ReactNode {
     />
   );
 }
+
+const LONG_DRAW_DISTANCE = 800;
 
 const CONTENT = { paddingBottom: SPACE.xl };
 

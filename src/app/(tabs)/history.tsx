@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/components/missing-screen';
+export { HistoryScreen as default } from '@/features/history/history-screen';

@@ -1,8 +1,117 @@
-import type { ReactNode } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NextRoundButton } from '@/components/event-buttons';
+import { MissingScreen } from '@/components/missing-screen';
+import { useCommand } from '@/components/use-command';
+import { useStartMatch } from '@/components/use-start-match';
+import { assumedLife, type FinishedMatch } from '@/domain/finished-match';
+import { useFormats } from '@/i18n/formats';
+import { useMatchDetail, type MatchDetail } from '@/services/history';
+import { useHero } from '@/services/live';
+import { deleteMatch } from '@/services/match';
+import { Button, IconButton } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
+import { useGoBack } from '@/ui/go-back';
+import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
+import { Inline } from '@/ui/stack';
+import { LOG_ROW_HEIGHT, logItems, LogItemRow } from './log-rows';
+import { MatchOverview } from './match-overview';
 
 export function MatchDetailScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen testID="match-detail" title={t('terms.outcome')} />;
+  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const match = useMatchDetail(id);
+  if (match === undefined) return <Screen title={t('matchDetail.title')} />;
+  return match ? <Detail key={match.id} match={match} /> : <MissingScreen />;
+}
+
+function Detail({ match }: { match: MatchDetail }): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { games, event, round, oppName, startedAt } = match;
+  const items = useMemo(() => logItems(games), [games]);
+  const openEvent = event?.status === 'open' ? event : null;
+
+  const footer = (openEvent || !match.bye) && (
+    <Inline wrap>
+      {!match.bye && <RematchButton match={match} primary={!openEvent} />}
+      {openEvent && <NextRoundButton event={openEvent} />}
+    </Inline>
+  );
+
+  return (
+    <Screen
+      testID="match-detail"
+      title={round === null ? t('matchDetail.title') : t('terms.round', { round })}
+      subtitle={formats.weekday(startedAt)}
+      actions={<Actions match={match} />}
+      footer={footer}
+      scroll={false}
+    >
+      <List
+        long
+        items={items}
+        keyOf={(item) => item.key}
+        itemHeight={LOG_ROW_HEIGHT}
+        header={<MatchOverview match={match} />}
+        render={(item) => <LogItemRow item={item} oppName={oppName} />}
+      />
+    </Screen>
+  );
+}
+
+/** A rematch belongs to no event, so that a friendly game cannot spoil a record. */
+function RematchButton({ match, primary }: { match: FinishedMatch; primary: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const start = useStartMatch();
+  const { myHeroId, oppHeroId, oppName, formatId, games } = match;
+  const startLifeMe = assumedLife(useHero(myHeroId), formatId, games[0]?.startLifeMe);
+  const startLifeOpp = assumedLife(useHero(oppHeroId), formatId, games[0]?.startLifeOpp);
+  const pairing = { myHeroId, oppHeroId, oppName, formatId, eventId: null, round: null };
+  return (
+    <Button
+      grow
+      testID="rematch"
+      kind={primary ? 'primary' : 'secondary'}
+      label={t('matchDetail.rematch')}
+      onPress={() => start({ ...pairing, startLifeMe, startLifeOpp })}
+    />
+  );
+}
+
+function Actions({ match: { id, bye } }: { match: FinishedMatch }): ReactNode {
+  const { t } = useTranslation();
+  const run = useCommand();
+  const confirm = useConfirm();
+  const goBack = useGoBack('/history');
+
+  async function remove(): Promise<void> {
+    const title = t(bye ? 'matchDetail.deleteByeTitle' : 'matchDetail.deleteTitle');
+    const message = t(bye ? 'matchDetail.deleteByeMessage' : 'matchDetail.deleteMessage');
+    if (!(await confirm({ title, message, action: t('common.delete') }))) return;
+    // Leaving first keeps "Nothing here" from showing while the screen slides away.
+    goBack();
+    await run((services) => deleteMatch(services, id));
+  }
+
+  return (
+    <>
+      <IconButton
+        testID="edit-match"
+        label={t('matchDetail.edit')}
+        icon={Pencil}
+        onPress={() => router.navigate({ pathname: '/match-edit', params: { id } })}
+      />
+      <IconButton
+        testID="delete-match"
+        label={t('matchDetail.delete')}
+        icon={Trash}
+        onPress={remove}
+      />
+    </>
+  );
 }

@@ -1,0 +1,1 @@
+export { EventEditScreen as default } from '@/features/events/event-edit-screen';

@@ -1,0 +1,1 @@
+export { MatchEditScreen as default } from '@/features/history/match-edit-screen';

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { matchRecord } from '@/domain/event';
+import type { MatchSummary } from '@/domain/match';
+import { matchOutcome, recordText } from '@/domain/results';
+import { Inline, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { SPACE } from '@/ui/theme';
+import { OutcomeMark } from './outcome';
+
+/** The rounds of a two-day tournament and its top cut. */
+const MOST_MARKS = 18;
+
+/** An event's record in large figures, beside a mark for each of its latest rounds. */
+export function EventRecord({ rounds }: { rounds: MatchSummary[] }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Inline wrap style={styles.record}>
+      <Text variant="display" testID="event-record">
+        {recordText(matchRecord(rounds))}
+      </Text>
+      <Stack gap="xs" style={styles.beside}>
+        <Text variant="label" tone="muted">
+          {t('events.record')}
+        </Text>
+        <Inline wrap style={styles.marks}>
+          {rounds.slice(-MOST_MARKS).map((match) => (
+            <OutcomeMark key={match.id} outcome={matchOutcome(match)} size={22} />
+          ))}
+        </Inline>
+      </Stack>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  record: { columnGap: SPACE.l, rowGap: 0 },
+  beside: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  marks: { columnGap: 0, rowGap: SPACE.xs },
+});

@@ -1,0 +1,96 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormField, useProblemText } from '@/components/form-field';
+import { FormatField } from '@/components/format-field';
+import { MissingScreen } from '@/components/missing-screen';
+import { SaveButton } from '@/components/save-button';
+import { useCommand } from '@/components/use-command';
+import { useLeaveGuard } from '@/components/use-leave-guard';
+import type { EventDetails } from '@/domain/event';
+import { eventForm } from '@/domain/event-form';
+import { changeEvent, createEvent, useStanding } from '@/services/events';
+import { useLastPlayed } from '@/services/match-list';
+import { useToday } from '@/services/today';
+import { DateField } from '@/ui/date-field';
+import { useGoBack } from '@/ui/go-back';
+import { Screen } from '@/ui/screen';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+/** With no id, it creates an event. */
+export function EventEditScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  const event = useStanding(id);
+  const last = useLastPlayed();
+  const today = useToday();
+
+  if (event === undefined || !last) return <Screen title={t(id ? 'events.edit' : 'events.new')} />;
+  if (id && !event) return <MissingScreen />;
+  const { name, date, formatId } = event ?? { name: '', date: today, formatId: last.formatId };
+  return <EventForm key={event?.id} id={event?.id} initial={{ name, date, formatId }} />;
+}
+
+function EventForm({ id, initial }: { id?: string; initial: EventDetails }): ReactNode {
+  const { t } = useTranslation();
+  const run = useCommand();
+  const goBack = useGoBack('/events');
+  const problemText = useProblemText();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: valibotResolver(eventForm),
+    defaultValues: initial,
+  });
+  const release = useLeaveGuard(formState.isDirty);
+  const date = useController({ control, name: 'date' });
+  const format = useController({ control, name: 'formatId' });
+
+  const save = handleSubmit((details) =>
+    run(async (services) => {
+      if (id) {
+        await changeEvent(services, id, details);
+        release();
+        goBack();
+      } else {
+        const created = await createEvent(services, details);
+        release();
+        router.replace({ pathname: '/event', params: { id: created } });
+      }
+    }),
+  );
+
+  return (
+    <Screen
+      title={t(id ? 'events.edit' : 'events.new')}
+      footer={<SaveButton testID="save-event" onSave={save} />}
+    >
+      <Stack inset gap="l">
+        <FormField
+          control={control}
+          name="name"
+          testID="event-name"
+          label={t('events.name')}
+          placeholder={t('events.namePlaceholder')}
+          autoFocus={!id}
+          autoCapitalize="words"
+          enterKeyHint="done"
+        />
+        <DateField
+          testID="event-date"
+          label={t('events.date')}
+          value={date.field.value}
+          error={problemText(date.fieldState.error)}
+          onChange={date.field.onChange}
+        />
+        <Stack gap="xs">
+          <FormatField formatId={format.field.value} onChange={format.field.onChange} />
+          <Text variant="caption" tone="muted">
+            {t('events.formatHint')}
+          </Text>
+        </Stack>
+      </Stack>
+    </Screen>
+  );
+}

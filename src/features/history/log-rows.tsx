@@ -1,0 +1,92 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { LifeChange } from '@/components/life-log';
+import type { LoggedGame } from '@/domain/finished-match';
+import type { LifeEvent } from '@/domain/life';
+import { useFormats } from '@/i18n/formats';
+import { useRowStyles } from '@/ui/row';
+import { SectionHeading } from '@/ui/section';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { SPACE } from '@/ui/theme';
+
+export const LOG_ROW_HEIGHT = 40;
+
+interface Heading {
+  /** Null in a match of one game. */
+  number: number | null;
+  count: number;
+}
+
+type LogItem = { key: string } & ({ heading: Heading } | { event: LifeEvent });
+
+/** The events of all games in one list, under a heading for each game that has any. */
+export function logItems(games: LoggedGame[]): LogItem[] {
+  return games.flatMap(({ key, number, events }) => {
+    if (events.length === 0) return [];
+    const heading = { number: games.length > 1 ? number : null, count: events.length };
+    const rows = events.map((event) => ({ key: `${key}:${event.seq}`, event }));
+    return [{ key: `${key}`, heading }, ...rows];
+  });
+}
+
+interface Props {
+  item: LogItem;
+  oppName: string | null;
+}
+
+export const LogItemRow = memo(function LogItemRow({ item, oppName }: Props): ReactNode {
+  if ('heading' in item) return <LogHeading {...item.heading} />;
+  return <LogRow event={item.event} oppName={oppName} />;
+});
+
+function LogHeading({ number, count }: Heading): ReactNode {
+  const { t } = useTranslation();
+  const title = number === null ? t('matchDetail.log') : t('matchDetail.gameLog', { number });
+  const aside = (
+    <Text variant="micro" tone="muted">
+      {t('matchDetail.changes', { count })}
+    </Text>
+  );
+  return (
+    <Stack style={styles.heading}>
+      <SectionHeading title={title} aside={aside} />
+    </Stack>
+  );
+}
+
+function LogRow({ event, oppName }: { event: LifeEvent; oppName: string | null }): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const { row } = useRowStyles();
+  const isMine = event.seat === 0;
+  return (
+    <View accessible testID="log-row" style={[row, styles.row]}>
+      <Text variant="caption" tone="muted" style={styles.time}>
+        {formats.timestamp(event.at)}
+      </Text>
+      <Stack grow>
+        <Text
+          variant={isMine ? 'strong' : 'body'}
+          tone={event.undone ? 'muted' : 'text'}
+          numberOfLines={1}
+        >
+          {isMine ? t('sides.me') : (oppName ?? t('sides.opp'))}
+        </Text>
+        {event.undone && (
+          <Text variant="micro" tone="muted">
+            {t('matchDetail.undone')}
+          </Text>
+        )}
+      </Stack>
+      <LifeChange {...event} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingTop: SPACE.l },
+  row: { minHeight: LOG_ROW_HEIGHT, paddingVertical: SPACE.xs },
+  time: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,59 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { SaveButton } from '@/components/save-button';
+import { useCommand } from '@/components/use-command';
+import { useLeaveGuard } from '@/components/use-leave-guard';
+import type { MatchEntry } from '@/domain/finished-match';
+import { matchForm, type MatchDraft } from '@/domain/match-form';
+import type { Services } from '@/services/services';
+import { useToday } from '@/services/today';
+import { useGoBack } from '@/ui/go-back';
+import { Screen } from '@/ui/screen';
+import { Section } from '@/ui/section';
+import { toast } from '@/ui/toast';
+import { GameFields } from './game-fields';
+import { PlayerFields } from './player-fields';
+import { SettingFields } from './setting-fields';
+
+interface Props {
+  title: string;
+  initial: MatchDraft;
+  /** A bye has no players or games. */
+  bye?: boolean;
+  save: (services: Services, entry: MatchEntry) => Promise<void>;
+}
+
+export function MatchForm({ title, initial, bye, save }: Props): ReactNode {
+  const { t } = useTranslation();
+  const run = useCommand();
+  const goBack = useGoBack('/history');
+  const today = useToday();
+  // A match from a phone whose clock ran ahead must stay editable under its own date.
+  const lastDay = initial.day > today ? initial.day : today;
+  const { control, handleSubmit, formState } = useForm({
+    resolver: valibotResolver(matchForm(lastDay)),
+    defaultValues: initial,
+  });
+  const release = useLeaveGuard(formState.isDirty);
+
+  async function store(entry: MatchEntry): Promise<void> {
+    if (!(await run((services) => save(services, entry)))) return;
+    release();
+    goBack();
+  }
+
+  // The field at fault may be scrolled out of sight.
+  const submit = handleSubmit(store, () => toast.error(t('matchEdit.invalid')));
+
+  return (
+    <Screen title={title} footer={<SaveButton testID="save-match" onSave={submit} />}>
+      {!bye && <PlayerFields control={control} />}
+      {!bye && <GameFields control={control} />}
+      <Section title={t('matchEdit.setting')}>
+        <SettingFields control={control} lastDay={lastDay} />
+      </Section>
+    </Screen>
+  );
+}

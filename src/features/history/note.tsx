@@ -1,0 +1,113 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FormField } from '@/components/form-field';
+import { useCommand } from '@/components/use-command';
+import { useLeaveGuard } from '@/components/use-leave-guard';
+import { MAX_LENGTH } from '@/domain/limits';
+import { noteForm } from '@/domain/match-form';
+import type { Services } from '@/services/services';
+import { Button } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
+import { Icon } from '@/ui/icon';
+import { Sheet } from '@/ui/sheet';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { SIZE, SPACE } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+interface Editing {
+  title: string;
+  note: string;
+  save: (services: Services, note: string) => Promise<void>;
+}
+
+interface Props extends Editing {
+  /** Shown while there is no note. */
+  invitation: string;
+  testID: string;
+}
+
+/** A note in full. A tap edits it. */
+export function Note({ invitation, testID, ...editing }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const note = editing.note.trim();
+  return (
+    <>
+      <Touchable
+        testID={testID}
+        aria-label={note ? t('matchDetail.editNote', { note }) : invitation}
+        style={styles.note}
+        onPress={() => setOpen(true)}
+      >
+        <Text tone={note ? 'text' : 'muted'} style={styles.text}>
+          {note || invitation}
+        </Text>
+        <Icon glyph={Pencil} size={16} tone="accentInk" />
+      </Touchable>
+      {open && <NoteSheet {...editing} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+function NoteSheet({ title, note, save, onClose }: Editing & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const run = useCommand();
+  const confirm = useConfirm();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: valibotResolver(noteForm),
+    mode: 'onChange',
+    defaultValues: { note },
+  });
+  const { isDirty } = formState;
+  // A browser's Back leaves the whole screen, and would take the sheet with it.
+  useLeaveGuard(isDirty);
+
+  const submit = handleSubmit(async (values) => {
+    if (await run((services) => save(services, values.note))) onClose();
+  });
+
+  async function close(): Promise<void> {
+    const question = {
+      title: t('common.unsavedTitle'),
+      message: t('common.unsavedMessage'),
+      action: t('common.discard'),
+    };
+    if (!isDirty || (await confirm(question))) onClose();
+  }
+
+  const footer = (
+    <Button testID="save-note" kind="primary" label={t('common.save')} onPress={submit} />
+  );
+
+  return (
+    <Sheet title={title} onClose={close} footer={footer}>
+      <Stack inset>
+        <FormField
+          control={control}
+          name="note"
+          testID="note-text"
+          label={t('terms.note')}
+          limit={MAX_LENGTH.note}
+          multiline
+          autoFocus
+        />
+      </Stack>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: {
+    minHeight: SIZE.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.m,
+    paddingVertical: SPACE.s,
+  },
+  text: { flex: 1 },
+});
