@@ -66,7 +66,11 @@ test('the first round takes the event’s format; later ones the last hero and f
     summary({ round: 2, myHeroId: null, formatId: 'sealed' }),
     summary({ round: 3, myHeroId: null, formatId: 'draft', bye: true }),
   ];
-  expect(nextRound(event(rounds))).toMatchObject({ round: 4, myHeroId: 'kano', formatId: 'sealed' });
+  expect(nextRound(event(rounds))).toMatchObject({
+    round: 4,
+    myHeroId: 'kano',
+    formatId: 'sealed',
+  });
 });
 
 test('a round entered by hand leaves room for the one on the table', () => {

@@ -23,7 +23,13 @@ test('it keeps its time of day across a change of the clocks, unless that is sti
 });
 
 test('life that is not asked comes from the format, then the record, then the card', () => {
-  const kano = { id: 'kano', name: 'Kano', classes: [], lifeByFormat: { blitz: 15 }, builtIn: true };
+  const kano = {
+    id: 'kano',
+    name: 'Kano',
+    classes: [],
+    lifeByFormat: { blitz: 15 },
+    builtIn: true,
+  };
   expect(assumedLife(kano, 'blitz', 40)).toBe(15);
   expect(assumedLife(kano, 'classic-constructed', 30)).toBe(30);
   expect(assumedLife(kano, 'classic-constructed')).toBe(15);

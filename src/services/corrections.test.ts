@@ -48,7 +48,11 @@ test('a correction changes the pairing and the day, and keeps the length and the
   const pairing = { myHeroId: 'kano', oppHeroId: null, formatId: 'draft', eventId, round: 4 };
   const games = [game('draw', { key: before.games[0].key })];
 
-  await correctMatch(services, id, entry({ ...pairing, oppName: 'JÖRG', day: '2026-09-01', games }));
+  await correctMatch(
+    services,
+    id,
+    entry({ ...pairing, oppName: 'JÖRG', day: '2026-09-01', games }),
+  );
 
   const startedAt = new Date(2026, 8, 1, 10, 1).getTime();
   expect(await readFinishedMatch(services.db, id)).toMatchObject({

@@ -1,9 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { LifeChange } from '@/components/life-log';
 import type { LoggedGame } from '@/domain/finished-match';
-import type { LifeEvent } from '@/domain/life';
+import { signed, type LifeEvent } from '@/domain/life';
 import { useFormats } from '@/i18n/formats';
 import { useRowStyles } from '@/ui/row';
 import { SectionHeading } from '@/ui/section';
@@ -61,6 +60,8 @@ function LogRow({ event, oppName }: { event: LifeEvent; oppName: string | null }
   const formats = useFormats();
   const { row } = useRowStyles();
   const isMine = event.seat === 0;
+  const gainOrLoss = event.delta > 0 ? 'good' : 'bad';
+  const figure = [styles.figure, event.undone && styles.undone];
   return (
     <View accessible testID="log-row" style={[row, styles.row]}>
       <Text variant="caption" tone="muted" style={styles.time}>
@@ -80,7 +81,12 @@ function LogRow({ event, oppName }: { event: LifeEvent; oppName: string | null }
           </Text>
         )}
       </Stack>
-      <LifeChange {...event} />
+      <Text variant="heading" tone={event.undone ? 'muted' : gainOrLoss} style={figure}>
+        {signed(event.delta)}
+      </Text>
+      <Text variant="figure" tone={event.undone ? 'muted' : 'text'} style={figure}>
+        {event.lifeAfter}
+      </Text>
     </View>
   );
 }
@@ -89,4 +95,6 @@ const styles = StyleSheet.create({
   heading: { paddingTop: SPACE.l },
   row: { minHeight: LOG_ROW_HEIGHT, paddingVertical: SPACE.xs },
   time: { fontVariant: ['tabular-nums'] },
+  figure: { minWidth: 36, textAlign: 'right' },
+  undone: { textDecorationLine: 'line-through' },
 });
