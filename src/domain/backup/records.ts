@@ -198,3 +198,17 @@ export type CheckedRecord<List extends ListName> = v.InferOutput<(typeof RECORDS
 
 /** Records that were made in memory. They may refer to any hero, format or event on the device. */
 export type BackupRecords = { [List in ListName]?: BackupRecord<List>[] };
+
+/** What a file says of itself. */
+export const HEADER = v.object({
+  schemaVersion: v.literal(SCHEMA_VERSION),
+  exportedAt: added(instant),
+  kind: v.optional(v.picklist(BACKUP_KINDS), 'profile'),
+});
+
+export type Header = v.InferOutput<typeof HEADER>;
+
+export function listsOf(kind: BackupKind): ListName[] {
+  const ofProfileOnly: ListName[] = ['guides', 'settings'];
+  return LIST_NAMES.filter((list) => kind === 'profile' || !ofProfileOnly.includes(list));
+}

@@ -1,3 +1,5 @@
+import type { Matchup } from '../guide';
+
 /** What is counted for the player, in the order in which it is shown. */
 export const COUNTED = ['matches', 'events', 'guides', 'heroes', 'formats'] as const;
 export type Counted = (typeof COUNTED)[number];
@@ -22,16 +24,17 @@ export interface ImportReport {
   guidesTaken: number;
 }
 
-export interface GuideConflict {
+export interface GuideConflict extends Matchup {
   /** The guide on the device. */
   id: string;
-  myHeroId: string;
-  oppClass: string | null;
-  oppHeroId: string | null;
   localText: string;
   fileText: string;
 }
 
 export function changesNothing({ added, continued, guidesTaken }: ImportReport): boolean {
-  return COUNTED.every((list) => added[list] === 0) && !continued && guidesTaken === 0;
+  return isEmpty(added) && !continued && guidesTaken === 0;
+}
+
+export function isEmpty(counts: Counts): boolean {
+  return COUNTED.every((list) => counts[list] === 0);
 }

@@ -1,5 +1,26 @@
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommand } from '@/components/use-command';
+import { postponeReminder, useIsReminderDue } from '@/services/backup/status';
+import { Banner } from '@/ui/banner';
+import { Stack } from '@/ui/stack';
 
 export function BackupReminder(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const run = useCommand();
+  if (!useIsReminderDue()) return null;
+
+  return (
+    <Stack inset>
+      <Banner
+        testID="backup-reminder"
+        icon={Archive}
+        message={t('data.reminder')}
+        action={{ label: t('data.reminderAction'), onPress: () => router.navigate('/settings') }}
+        onDismiss={() => run(postponeReminder)}
+      />
+    </Stack>
+  );
 }

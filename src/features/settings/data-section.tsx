@@ -1,5 +1,88 @@
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOpenImport } from '@/components/use-open-import';
+import { useFormats } from '@/i18n/formats';
+import { deleteAllData } from '@/services/backup/delete-all';
+import { pickSafetyCopy } from '@/services/backup/picked';
+import { useBackupStatus } from '@/services/backup/status';
+import { useServices } from '@/services/services';
+import { useConfirm } from '@/ui/confirm';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { toast } from '@/ui/toast';
+import { ExportRow } from './export-row';
 
 export function DataSection(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const openImport = useOpenImport();
+  const { lastExportAt = null, safetyCopy } = useBackupStatus() ?? {};
+  const when = (at: number): object => ({ date: formats.date(at), time: formats.time(at) });
+
+  return (
+    <Section title={t('data.title')}>
+      <Stack inset>
+        <Text testID="last-export" variant="caption" tone="muted">
+          {lastExportAt === null
+            ? t('data.neverExported')
+            : t('data.lastExport', { ...when(lastExportAt) })}
+        </Text>
+      </Stack>
+      <ExportRow kind="profile" />
+      <ExportRow kind="history" />
+      <Row
+        testID="import-file"
+        leading={<Icon glyph={FileUp} tone="muted" />}
+        title={t('data.import')}
+        detail={t('data.importHint')}
+        onPress={openImport}
+      />
+      {safetyCopy && (
+        <Row
+          leads
+          testID="restore-safety-copy"
+          leading={<Icon glyph={ArchiveRestore} tone="muted" />}
+          title={t('data.restore')}
+          detail={t('data.restoreHint', { count: safetyCopy.matches, ...when(safetyCopy.at) })}
+          onPress={() => openImport(() => pickSafetyCopy(safetyCopy.name))}
+        />
+      )}
+      <DeleteAllRow />
+    </Section>
+  );
+}
+
+function DeleteAllRow(): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const confirm = useConfirm();
+
+  async function deleteAll(): Promise<void> {
+    const title = t('data.deleteTitle');
+    const message = t('data.deleteMessage');
+    if (!(await confirm({ title, message, action: t('data.deleteAction') }))) return;
+    try {
+      await deleteAllData(services);
+      toast.success(t('data.deleted'));
+    } catch (error) {
+      console.warn(error);
+      toast.error(t('data.deleteFailed'));
+    }
+  }
+
+  return (
+    <Row
+      testID="delete-all"
+      tone="bad"
+      leading={<Icon glyph={Trash} tone="bad" />}
+      title={t('data.delete')}
+      onPress={deleteAll}
+    />
+  );
 }

@@ -9,7 +9,3 @@ export const DESTINATIONS = files.destinations;
 export function sendFile(file: OutgoingFile, destination: Destination): Promise<Delivery> {
   return files.send(file, destination);
 }
-
-export function pickFile(): Promise<PickedFile | null> {
-  return files.pick();
-}

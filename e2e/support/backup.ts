@@ -1,0 +1,30 @@
+import type { Page } from '@playwright/test';
+import { shown, tap } from './test';
+
+const PATIENCE = { timeout: 120_000 };
+
+/** A path, or a file made in the test. */
+export type FileToImport = string | { name: string; mimeType: string; buffer: Buffer };
+
+/** From Settings into the Import screen. */
+export async function chooseFile(page: Page, file: FileToImport) {
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'import-file');
+  await (await chooser).setFiles(file);
+}
+
+/** From any screen with the tab bar, merges a backup and returns to Home. */
+export async function importBackup(page: Page, file: FileToImport) {
+  await tap(page, 'tab-settings');
+  await chooseFile(page, file);
+  await shown(page, 'import-merge').tap(PATIENCE);
+  await shown(page, 'import-done').tap(PATIENCE);
+  await tap(page, 'tab-index');
+}
+
+/** From Settings. Resolves to the path of the download. */
+export async function exportBackup(page: Page, kind: 'profile' | 'history' = 'profile') {
+  const download = page.waitForEvent('download', PATIENCE);
+  await tap(page, `export-${kind}`);
+  return (await download).path();
+}

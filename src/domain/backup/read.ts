@@ -1,0 +1,146 @@
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import * as v from 'valibot';
+import { BadFile, badValue, FILE_LIMITS, type Place } from './bad-file';
+import { checkBatch, checked, type Batch } from './check';
+import { jsonStream } from './json-stream';
+import { HEADER, LIST_NAMES, listsOf, SCHEMA_VERSION, type Header, type ListName } from './records';
+
+interface Source {
+  size: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+}
+
+/** Takes the records that were read, and the part of the file that is done, from 0 to 1. */
+type Sink = (batches: Batch[], done: number) => Promise<void>;
+
+/** Small enough to be parsed and checked within a frame or two. */
+const CHUNK_BYTES = 256 * 1024;
+
+/** Any of these marks a file as meant for this reader. Other apps' exports have `matches` too. */
+const OWN_KEYS = ['schemaVersion', 'games', 'lifeEvents', 'timerStates'];
+
+const KNOWN_KEYS: string[] = [...Object.keys(HEADER.entries), ...LIST_NAMES];
+
+const isList = (key: string): key is ListName => (LIST_NAMES as string[]).includes(key);
+
+class BackupReader {
+  private members = new Map<string, unknown>();
+  private unchecked = new Map<ListName, unknown[]>();
+  private counts = new Map<ListName, number>();
+  private lastRead: Place | null = null;
+  /** Held back while the version is unknown: a newer file may break any of today's rules. */
+  private complaint: BadFile | null = null;
+  private decoder: InstanceType<typeof TextDecoder> | undefined;
+
+  private json = jsonStream({
+    key: (key) => {
+      if (this.members.has(key)) this.complain(badValue(null, key, { kind: 'repeated' }));
+      if (KNOWN_KEYS.includes(key)) this.members.set(key, undefined);
+    },
+    element: (key, value) => {
+      if (!isList(key) || this.complaint) return;
+      if (!this.unchecked.get(key)?.push(value)) this.unchecked.set(key, [value]);
+    },
+    member: (key, value) => {
+      if (KNOWN_KEYS.includes(key)) this.members.set(key, value);
+      if (key === 'schemaVersion' && Number.isInteger(value) && Number(value) > SCHEMA_VERSION) {
+        throw new BadFile({ kind: 'newer' });
+      }
+    },
+  });
+
+  isOurs(): boolean {
+    return OWN_KEYS.some((key) => this.members.has(key));
+  }
+
+  complain(error: unknown): void {
+    if (!(error instanceof BadFile)) throw error;
+    this.complaint ??= error;
+  }
+
+  /** The checked records that end in these bytes. */
+  take(bytes: Uint8Array): Batch[] {
+    if (this.complaint && this.members.get('schemaVersion') !== undefined) throw this.complaint;
+    try {
+      this.json.write(this.decode(bytes));
+    } catch (error) {
+      if (!(error instanceof SyntaxError)) throw error;
+      this.checkRecords();
+      throw new BadFile({ kind: 'syntax', after: this.lastRead });
+    }
+    return this.checkRecords();
+  }
+
+  finish(): Header {
+    if (!this.json.isComplete()) throw new BadFile({ kind: 'truncated', after: this.lastRead });
+    const members = Object.fromEntries(this.members);
+    const header = checked(HEADER, members, null);
+    const lists = v.entriesFromList(listsOf(header.kind), v.array(v.unknown()));
+    checked(v.object(lists), members, null);
+    if (this.complaint) throw this.complaint;
+    return header;
+  }
+
+  private decode(bytes: Uint8Array): string {
+    this.decoder ??= new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8', { fatal: true });
+    try {
+      return this.decoder.decode(bytes, { stream: true });
+    } catch {
+      // Reading goes on, to learn whether this is a backup at all: a spreadsheet may be saved so.
+      this.complain(new BadFile({ kind: 'encoding' }));
+      return new TextDecoder(this.decoder.encoding).decode(bytes);
+    }
+  }
+
+  private checkRecords(): Batch[] {
+    const batches: Batch[] = [];
+    for (const [list, values] of this.unchecked) {
+      const before = this.counts.get(list) ?? 0;
+      this.counts.set(list, before + values.length);
+      this.lastRead = { list, position: before + values.length };
+      try {
+        batches.push(checkBatch(list, before + 1, values));
+      } catch (error) {
+        this.complain(error);
+      }
+    }
+    this.unchecked.clear();
+    return this.complaint ? [] : batches;
+  }
+}
+
+async function readChunks(source: Source, reader: BackupReader, sink: Sink): Promise<void> {
+  let storing = Promise.resolve();
+  try {
+    for (let offset = 0; offset < source.size; offset += CHUNK_BYTES) {
+      // The database takes one chunk on its own thread while the next is parsed on this one.
+      const batches = reader.take(await source.read(offset, CHUNK_BYTES));
+      await storing;
+      const done = Math.min(1, (offset + CHUNK_BYTES) / source.size);
+      storing = sink(batches, done).catch((error: unknown) => reader.complain(error));
+      // It is awaited only after the next read, and must not count as unhandled until then.
+      storing.catch(() => undefined);
+    }
+  } finally {
+    await storing;
+  }
+}
+
+/**
+ * Hands a backup's records to `sink` in the file's order, whatever that is. Resolves to null for a
+ * file that is not a backup at all, and throws a `BadFile` for one that breaks a rule.
+ */
+export async function readBackup(source: Source, sink: Sink): Promise<Header | null> {
+  if (source.size === 0) throw new BadFile({ kind: 'empty' });
+  if (source.size > FILE_LIMITS.megabytes * 1e6) throw new BadFile({ kind: 'tooLarge' });
+
+  const reader = new BackupReader();
+  try {
+    await readChunks(source, reader, sink);
+    return reader.isOurs() ? reader.finish() : null;
+  } catch (error) {
+    const isNotJson = error instanceof BadFile && error.fault.kind === 'syntax';
+    if (isNotJson && !reader.isOurs()) return null;
+    throw error;
+  }
+}

@@ -1,0 +1,136 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProgress } from '@/components/use-progress';
+import { isEmpty, type ImportReport } from '@/domain/backup/report';
+import { useFormats } from '@/i18n/formats';
+import { mergeFile, replaceWithFile, type Preview } from '@/services/backup/import';
+import { useServices } from '@/services/services';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { useConfirm } from '@/ui/confirm';
+import { Section } from '@/ui/section';
+import { Inline, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { GuideConflicts } from './guide-conflicts';
+import { ImportError } from './import-error';
+import { ImportFrame } from './import-frame';
+import { ImportProgress } from './import-progress';
+import { ImportResult } from './import-result';
+import { ReportTable } from './report-table';
+
+type Ending = { report: ImportReport; message?: string } | 'failed';
+
+/** From the preview of a staged backup to the result. */
+export function BackupImport({ preview }: { preview: Preview }): ReactNode {
+  const { t } = useTranslation();
+  const services = useServices();
+  const confirm = useConfirm();
+  const [done, onProgress] = useProgress();
+  const [ending, setEnding] = useState<Ending | null>(null);
+  const [takeGuideIds, setTakeGuideIds] = useState<string[]>([]);
+  const { header, merge, onDevice } = preview;
+  const hasData = !isEmpty(onDevice);
+
+  async function apply(command: () => Promise<ImportReport>, message?: string): Promise<void> {
+    onProgress(0);
+    try {
+      setEnding({ report: await command(), message });
+    } catch (error) {
+      console.warn(error);
+      setEnding('failed');
+    }
+    onProgress(null);
+  }
+
+  async function replace(): Promise<void> {
+    const question = {
+      title: t('import.replaceTitle'),
+      message: t(`import.replaceWith.${header.kind}`),
+      action: t('import.replace'),
+    };
+    if (hasData && !(await confirm(question))) return;
+    const message = hasData ? t('import.result.safetyCopy') : undefined;
+    await apply(() => replaceWithFile(services, preview, onProgress), message);
+  }
+
+  if (ending === 'failed') {
+    return <ImportError message={t('importFaults.writeFailed')} onRetry={() => setEnding(null)} />;
+  }
+  if (ending) return <ImportResult {...ending} />;
+  if (done !== null) return <ImportProgress step="writing" done={done} />;
+
+  // On a new phone only a replace brings the settings along, and it has nothing to destroy.
+  const isMove = !hasData && header.kind === 'profile';
+  const footer = (
+    <Inline wrap>
+      <Button
+        grow
+        testID="import-replace"
+        kind={isMove ? 'primary' : 'secondary'}
+        label={t('import.replace')}
+        onPress={replace}
+      />
+      <Button
+        grow
+        testID="import-merge"
+        kind={isMove ? 'secondary' : 'primary'}
+        label={t('import.merge')}
+        onPress={() => apply(() => mergeFile(services, { takeGuideIds, onProgress }))}
+      />
+    </Inline>
+  );
+
+  return (
+    <ImportFrame footer={footer}>
+      <FileCard preview={preview} />
+      <Section title={t('import.preview.mergeTitle')}>
+        <Explanation text={t('import.preview.merge')} />
+        <ReportTable report={merge} tense="preview" />
+      </Section>
+      <GuideConflicts
+        conflicts={merge.guideConflicts}
+        takenIds={takeGuideIds}
+        onChange={setTakeGuideIds}
+      />
+      <Section title={t('import.preview.replaceTitle')}>
+        <Explanation
+          text={t(isMove ? 'import.preview.move' : `import.replaceWith.${header.kind}`)}
+        />
+      </Section>
+    </ImportFrame>
+  );
+}
+
+function Explanation({ text }: { text: string }): ReactNode {
+  return (
+    <Stack inset>
+      <Text tone="muted">{text}</Text>
+    </Stack>
+  );
+}
+
+function FileCard({ preview: { header, inFile, onDevice } }: { preview: Preview }): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const at = header.exportedAt;
+  return (
+    <Stack inset>
+      <Card testID="import-preview">
+        <Stack gap="xs">
+          <Text variant="label" tone="accentInk">
+            {t(`import.kinds.${header.kind}`)}
+          </Text>
+          <Text variant="title">{t('terms.matches', { count: inFile.matches })}</Text>
+          {at !== null && (
+            <Text variant="caption" tone="muted">
+              {t('import.exportedAt', { date: formats.date(at), time: formats.time(at) })}
+            </Text>
+          )}
+          <Text variant="caption" tone="muted">
+            {t('import.onDevice', { count: onDevice.matches })}
+          </Text>
+        </Stack>
+      </Card>
+    </Stack>
+  );
+}

@@ -1,0 +1,70 @@
+import Info from 'lucide-react-native/icons/info';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { changesNothing, COUNTED, type ImportReport } from '@/domain/backup/report';
+import { useFormats } from '@/i18n/formats';
+import { Banner } from '@/ui/banner';
+import { Row } from '@/ui/row';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+interface Props {
+  report: ImportReport;
+  /** Whether the import lies ahead, or is done. */
+  tense: 'preview' | 'result';
+}
+
+function useRemarks({ report, tense }: Props): string[] {
+  const { t } = useTranslation();
+  const { continued, skippedInProgress, withoutEvent, guideConflicts, guidesTaken } = report;
+  const guidesKept = tense === 'result' ? guideConflicts.length - guidesTaken : 0;
+  return [
+    tense === 'preview' && changesNothing(report) && t('import.preview.nothingNew'),
+    continued && t(`import.${tense}.continued`),
+    skippedInProgress > 0 && t(`import.${tense}.skipped`, { count: skippedInProgress }),
+    withoutEvent > 0 && t(`import.${tense}.withoutEvent`, { count: withoutEvent }),
+    guidesTaken > 0 && t('import.result.guidesTaken', { count: guidesTaken }),
+    guidesKept > 0 && t('import.result.guidesKept', { count: guidesKept }),
+  ].filter((remark) => remark !== false);
+}
+
+/** What an import adds, keeps and skips. */
+export function ReportTable(props: Props): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const remarks = useRemarks(props);
+  const { added, kept } = props.report;
+  const lists = COUNTED.filter((list) => list === 'matches' || added[list] + kept[list] > 0);
+
+  return (
+    <Stack gap="l">
+      <Stack>
+        {lists.map((list) => (
+          <Row
+            key={list}
+            testID={`import-count-${list}`}
+            title={t(`import.lists.${list}`)}
+            detail={kept[list] > 0 ? t(`import.${props.tense}.kept`, { count: kept[list] }) : ''}
+            trailing={
+              <>
+                <Text variant="figure" tone={added[list] > 0 ? 'text' : 'muted'}>
+                  {formats.number(added[list])}
+                </Text>
+                <Text variant="caption" tone="muted">
+                  {t(`import.${props.tense}.added`)}
+                </Text>
+              </>
+            }
+          />
+        ))}
+      </Stack>
+      {remarks.length > 0 && (
+        <Stack inset gap="s">
+          {remarks.map((remark) => (
+            <Banner key={remark} icon={Info} message={remark} />
+          ))}
+        </Stack>
+      )}
+    </Stack>
+  );
+}

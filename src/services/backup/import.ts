@@ -1,0 +1,165 @@
+/** One import is staged at a time. Each step holds the connection, so two cannot interleave. */
+import { writeBackup } from '@/db/backup/export';
+import { mergeStaged } from '@/db/backup/merge';
+import { countContents, planMerge } from '@/db/backup/plan';
+import { checkReferences } from '@/db/backup/references';
+import { replaceWithStaged } from '@/db/backup/replace';
+import { run, type OnProgress } from '@/db/backup/run';
+import { createStaging, dropStaging, Stager } from '@/db/backup/staging';
+import { countMatches } from '@/db/match-list';
+import type { Db } from '@/db/schema';
+import { checkBatch } from '@/domain/backup/check';
+import { readBackup } from '@/domain/backup/read';
+import { LIST_NAMES, listsOf, type BackupRecords, type Header } from '@/domain/backup/records';
+import { isEmpty, type Counts, type ImportReport } from '@/domain/backup/report';
+import { files } from '@/platform/files/files';
+import type { Services } from '../services';
+import { write } from '../write';
+import { exportOptions } from './export';
+import type { PickedFile } from './files';
+import { changeStatus, readStatus } from './status';
+
+export interface Preview {
+  header: Header;
+  inFile: Counts;
+  onDevice: Counts;
+  merge: ImportReport;
+}
+
+const RECORDS_PER_BATCH = 1000;
+
+/** The part of a replace's progress that writing the safety copy takes. */
+const SAFETY_COPY_SHARE = 0.4;
+
+/** Stages what `fill` adds. If it throws, nothing stays staged. */
+function stage<Result>(
+  { db }: Services,
+  fill: (db: Db, stager: Stager) => Promise<Result>,
+): Promise<Result> {
+  return db.connection().execute(async (connection) => {
+    await createStaging(connection);
+    try {
+      return await connection.transaction().execute((db) => fill(db, new Stager(db)));
+    } catch (error) {
+      await dropStaging(connection);
+      throw error;
+    }
+  });
+}
+
+/** Frees the memory that the staged file takes. */
+export function discardStaged({ db }: Services): Promise<void> {
+  return db.connection().execute(dropStaging);
+}
+
+/**
+ * Checks a whole file and stages it, for `mergeFile` or `replaceWithFile`. Resolves to null for a
+ * file that is no backup, and throws a `BadFile` for a bad one.
+ */
+export function previewFile(
+  services: Services,
+  file: PickedFile,
+  { onProgress, signal }: { onProgress?: OnProgress; signal?: AbortSignal } = {},
+): Promise<Preview | null> {
+  return stage(services, async (db, stager) => {
+    const header = await readBackup(file, async (batches, done) => {
+      if (signal?.aborted) throw new Error('The import was left.');
+      for (const batch of batches) await stager.add(batch);
+      onProgress?.(done);
+    });
+    if (!header) return null;
+
+    for (const list of LIST_NAMES) {
+      if (!listsOf(header.kind).includes(list)) await run(db, `DELETE FROM staged.${list}`);
+    }
+    await stager.finish();
+    await checkReferences(db);
+    return {
+      header,
+      inFile: await countContents(db, 'staged'),
+      onDevice: await countContents(db, 'main'),
+      merge: (await planMerge(db)).report,
+    };
+  });
+}
+
+/** After a failure the file is still staged, so it can be tried again. */
+export async function mergeFile(
+  services: Services,
+  options: { takeGuideIds?: string[]; onProgress?: OnProgress } = {},
+): Promise<ImportReport> {
+  const now = services.device.clock.now();
+  const report = await write(services, (db) => mergeStaged(db, { ...options, now }));
+  await discardStaged(services).catch(console.warn);
+  return report;
+}
+
+/**
+ * The copy gets a new name, which is stored in the replace's own transaction. So whenever the app
+ * is killed, the stored name is that of a whole file: the last copy or this one.
+ */
+async function keepSafetyCopy(services: Services, db: Db, onProgress: OnProgress): Promise<void> {
+  const options = exportOptions(services, 'profile', onProgress);
+  const name = `safety-copy-${services.device.newId()}.json`;
+  await files.keep(name, (append) => writeBackup(db, append, options));
+  const matches = await countMatches(db, {});
+  await changeStatus(db, { safetyCopy: { name, at: options.now, matches } });
+}
+
+export async function replaceWithFile(
+  services: Services,
+  { header }: Preview,
+  onProgress: OnProgress = () => undefined,
+): Promise<ImportReport> {
+  try {
+    const report = await write(services, async (db) => {
+      const share = isEmpty(await countContents(db, 'main')) ? 0 : SAFETY_COPY_SHARE;
+      if (share > 0) await keepSafetyCopy(services, db, (done) => onProgress(done * share));
+
+      const replaced = await replaceWithStaged(db, header.kind, {
+        now: services.device.clock.now(),
+        onProgress: (done) => onProgress(share + done * (1 - share)),
+      });
+      const { remindedAtMatches } = await readStatus(db);
+      await changeStatus(db, {
+        remindedAtMatches: Math.min(remindedAtMatches, replaced.added.matches),
+      });
+      return replaced;
+    });
+    services.filter.setState({}, true);
+    await discardStaged(services).catch(console.warn);
+    return report;
+  } finally {
+    await readStatus(services.db)
+      .then(({ safetyCopy }) => files.tidy(safetyCopy?.name))
+      .catch(console.warn);
+  }
+}
+
+async function stageRecords(db: Db, stager: Stager, records: BackupRecords): Promise<void> {
+  for (const list of LIST_NAMES) {
+    const values = records[list] ?? [];
+    for (let from = 0; from < values.length; from += RECORDS_PER_BATCH) {
+      await stager.add(checkBatch(list, from + 1, values.slice(from, from + RECORDS_PER_BATCH)));
+    }
+  }
+  await stager.finish();
+  await checkReferences(db);
+}
+
+/** What `mergeRecords` would do. Both check the records as a file's, and throw a `BadFile`. */
+export function previewRecords(services: Services, records: BackupRecords): Promise<ImportReport> {
+  return stage(services, async (db, stager) => {
+    await stageRecords(db, stager, records);
+    return (await planMerge(db)).report;
+  });
+}
+
+export async function mergeRecords(
+  services: Services,
+  records: BackupRecords,
+  onProgress?: OnProgress,
+): Promise<ImportReport> {
+  await previewRecords(services, records);
+  return mergeFile(services, { onProgress });
+}

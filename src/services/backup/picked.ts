@@ -1,0 +1,33 @@
+import { create } from 'zustand';
+import type { PickedFile } from '@/platform/files/contract';
+import { files } from '@/platform/files/files';
+
+interface Picked {
+  file: PickedFile | null;
+  isSafetyCopy: boolean;
+  /** Tells two picks of the same file apart. */
+  turn: number;
+}
+
+/** The file for the Import screen. It is picked before that screen opens, and fits in no address. */
+export const usePicked = create<Picked>(() => ({ file: null, isSafetyCopy: false, turn: 0 }));
+
+function setPicked(file: PickedFile, isSafetyCopy: boolean): void {
+  usePicked.setState(({ turn }) => ({ file, isSafetyCopy, turn: turn + 1 }));
+}
+
+/** Resolves to false when the player cancels. */
+export async function pickFile(): Promise<boolean> {
+  const file = await files.pick();
+  if (file) setPicked(file, false);
+  return file !== null;
+}
+
+export async function pickSafetyCopy(name: string): Promise<boolean> {
+  setPicked(await files.openKept(name), true);
+  return true;
+}
+
+export function forgetPicked(): void {
+  usePicked.setState({ file: null });
+}

@@ -1,0 +1,51 @@
+/** What Home and Settings show about backups. Home loads this, so it imports nothing heavy. */
+import { countMatches } from '@/db/match-list';
+import type { Db } from '@/db/schema';
+import { readStored, store } from '@/db/settings';
+import { useRead } from '../read';
+import type { Services } from '../services';
+import { write } from '../write';
+
+const REMINDER_AFTER_MATCHES = 25;
+
+/** Facts about this device, so no backup holds them. */
+export interface BackupStatus {
+  lastExportAt: number | null;
+  /** How many matches there were at the last export, or when the reminder was dismissed. */
+  remindedAtMatches: number;
+  /** What was on the device before the last replace. */
+  safetyCopy: { name: string; at: number; matches: number } | null;
+}
+
+const KEY = 'backupStatus';
+const NO_BACKUPS: BackupStatus = { lastExportAt: null, remindedAtMatches: 0, safetyCopy: null };
+
+export async function readStatus(db: Db): Promise<BackupStatus> {
+  return (await readStored<BackupStatus>(db, KEY)) ?? NO_BACKUPS;
+}
+
+export async function changeStatus(db: Db, changes: Partial<BackupStatus>): Promise<void> {
+  await store(db, { [KEY]: { ...(await readStatus(db)), ...changes } });
+}
+
+export function useBackupStatus(): BackupStatus | undefined {
+  return useRead(['backupStatus'], readStatus);
+}
+
+export function useIsReminderDue(): boolean {
+  const isDue = useRead(['backupReminder'], async (db) => {
+    const { remindedAtMatches } = await readStatus(db);
+    return (await countMatches(db, {})) - remindedAtMatches >= REMINDER_AFTER_MATCHES;
+  });
+  return isDue ?? false;
+}
+
+/** Puts the reminder off for another run of matches. */
+export function postponeReminder(
+  services: Services,
+  changes?: Pick<BackupStatus, 'lastExportAt'>,
+): Promise<void> {
+  return write(services, async (db) =>
+    changeStatus(db, { ...changes, remindedAtMatches: await countMatches(db, {}) }),
+  );
+}
