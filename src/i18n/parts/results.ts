@@ -50,7 +50,8 @@ export const en = {
     mergeFailed:
       'The import failed, and nothing was changed. Check that the device has free space.',
     dateOrder: 'Which day is {{text}}?',
-    dateOrderNeeded: 'Choose the day to go on. All dates in the file are read the same way.',
+    dateOrderNeeded: 'The file does not show whether day or month comes first. Choose to go on.',
+    dateOrderHint: 'All dates in the file are read the same way.',
     formatHint_one: 'For the {{count, number}} match whose format the file does not give.',
     formatHint_other: 'For the {{count, number}} matches whose format the file does not give.',
     heroes: {
@@ -67,6 +68,7 @@ export const en = {
     columns: {
       title: 'Columns',
       used: '{{used}} of {{total}} are imported',
+      leftOut: 'Not imported: {{names}}',
       unnamed: 'Column {{number}}',
       example: 'For example: {{text}}',
       ignored: 'Not imported',
@@ -157,7 +159,8 @@ export const de: typeof en = {
     mergeFailed:
       'Der Import ist fehlgeschlagen; nichts wurde geändert. Prüf, ob auf dem Gerät Platz frei ist.',
     dateOrder: 'Welcher Tag ist {{text}}?',
-    dateOrderNeeded: 'Wähl den Tag, dann geht es weiter. Das gilt für jedes Datum in der Datei.',
+    dateOrderNeeded: 'Die Datei verrät nicht, ob Tag oder Monat vorn steht. Wähl, dann geht es weiter.',
+    dateOrderHint: 'Das gilt für jedes Datum in der Datei.',
     formatHint_one: 'Für {{count, number}} Match, zu dem die Datei kein Format nennt.',
     formatHint_other: 'Für die {{count, number}} Matches, zu denen die Datei kein Format nennt.',
     heroes: {
@@ -174,6 +177,7 @@ export const de: typeof en = {
     columns: {
       title: 'Spalten',
       used: '{{used}} von {{total}} werden importiert',
+      leftOut: 'Nicht importiert: {{names}}',
       unnamed: 'Spalte {{number}}',
       example: 'Zum Beispiel: {{text}}',
       ignored: 'Wird nicht importiert',

@@ -1,0 +1,21 @@
+import { listEvents } from '@/db/events';
+import { listMatchKeys } from '@/db/result-files/match-keys';
+import type { OnDevice } from '@/domain/result-files/plan';
+import { checkFile, readFile } from '@/domain/result-files/read-file';
+import type { Sheet } from '@/domain/result-files/sheet';
+import type { PickedFile } from '../backup/files';
+import type { Services } from '../services';
+
+export interface OpenedResults {
+  sheet: Sheet;
+  device: OnDevice;
+}
+
+/** All that a preview needs. Throws a `FileRefusal` for a file that is no list of results. */
+export async function openResults({ db, live }: Services, file: PickedFile): Promise<OpenedResults> {
+  checkFile(file);
+  const { heroes, formats } = live.getState();
+  const sheet = readFile(await file.read(0, file.size), heroes);
+  const [events, matches] = await Promise.all([listEvents(db), listMatchKeys(db)]);
+  return { sheet, device: { heroes, formats, events, matches } };
+}
