@@ -47,10 +47,10 @@ const stage = vocabulary({
   final: 'top 2, f, final, finals, finale',
 });
 
-/** A whole number from 1 to 99, also as a spreadsheet's "2.0". */
+/** A whole number from 1, also as a spreadsheet's "2.0". */
 export function readCount(cell: string): number | null {
-  const count = Number(/^(\d\d?)(?:[.,]0*)?$/.exec(cell.trim())?.[1]);
-  return count >= RANGE.round.min ? count : null;
+  const count = Number(/^(\d{1,6})(?:[.,]0*)?$/.exec(cell.trim())?.[1]);
+  return count >= 1 ? count : null;
 }
 
 export function readRound(cell: string): Round | null {
@@ -60,7 +60,8 @@ export function readRound(cell: string): Round | null {
 
   const digits = text.replace(/^p(lay-?offs?)?\s*/i, '');
   const number = readCount(digits);
-  return number === null ? null : { number, playoff: digits !== text };
+  if (number === null || number > RANGE.round.max) return null;
+  return { number, playoff: digits !== text };
 }
 
 const YES = 'yes, y, ja, j, true, wahr, x, 1';

@@ -58,9 +58,9 @@ function gather(rows: ResultRow[], source: Sheet['source']): Gathered[] {
     const begun = givenId ? matches.get(givenId) : isNextGame && previous?.match;
 
     if (begun && !begun.bye) {
-      const isRepeat = givenId && (!number || begun.games.some((game) => game.number === number));
-      if (!isRepeat) begun.games.push(...row.games);
-      if (!givenId) begun.note = [begun.note, row.note].filter(Boolean).join('\n');
+      // The app repeats the match's note in every row. In a player's sheet, each row has its own.
+      const note = givenId ? '' : row.note;
+      begun.games.push(...row.games.map((game) => ({ ...game, note: game.note || note })));
       continue;
     }
 

@@ -137,17 +137,32 @@ function rowReader({ source, columns }: Sheet, order: DateOrder): (row: SheetRow
   };
 }
 
+/** Rows may share an id only as different games of one match. */
+function repeatGuard(): (row: ResultRow) => ResultRow {
+  const seen = new Map<string, Set<number | null>>();
+  return (row) => {
+    if (row.givenId === null) return row;
+    const number = row.games[0]?.number ?? null;
+    const numbers = seen.get(row.givenId) ?? new Set();
+    const isRepeat = numbers.size > 0 && (!number || numbers.has(null) || numbers.has(number));
+    if (isRepeat) throw new Unreadable({ kind: 'repeated' });
+    seen.set(row.givenId, numbers.add(number));
+    return row;
+  };
+}
+
 /** Every row of the sheet ends up in one of the two lists. */
 export function readRows(
   sheet: Sheet,
   order: DateOrder,
 ): { rows: ResultRow[]; unreadable: UnreadableRow[] } {
   const read = rowReader(sheet, order);
+  const once = repeatGuard();
   const rows: ResultRow[] = [];
   const unreadable: UnreadableRow[] = [];
   for (const row of sheet.rows) {
     try {
-      rows.push(read(row));
+      rows.push(once(read(row)));
     } catch (error) {
       if (!(error instanceof Unreadable)) throw error;
       unreadable.push({ place: row.place, problem: error.problem });

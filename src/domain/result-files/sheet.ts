@@ -41,7 +41,7 @@ export interface Sheet {
 }
 
 export type RowProblem =
-  | { kind: 'cellCount' | 'notARecord' }
+  | { kind: 'cellCount' | 'notARecord' | 'repeated' }
   | { kind: 'wrongType'; key: string }
   | { kind: 'missing'; field: Field }
   | { kind: 'unreadable'; field: Field; text: string }
