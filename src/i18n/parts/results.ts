@@ -46,9 +46,6 @@ export const en = {
     merge_zero: 'Import',
     merge_one: 'Import {{count, number}} match',
     merge_other: 'Import {{count, number}} matches',
-    merging: 'Importing…',
-    mergeFailed:
-      'The import failed, and nothing was changed. Check that the device has free space.',
     dateOrder: 'Which day is {{text}}?',
     dateOrderNeeded: 'The file does not show whether day or month comes first. Choose to go on.',
     dateOrderHint: 'All dates in the file are read the same way.',
@@ -101,7 +98,6 @@ export const en = {
       rows: 'The file has more than {{max, number}} rows. Split it, and import each part.',
       columns: 'The file has more than {{max, number}} columns.',
       nesting: 'The file is nested more than {{max, number}} levels deep.',
-      unopened: 'The file could not be opened. Choose it again.',
     },
   },
 };
@@ -156,9 +152,6 @@ export const de: typeof en = {
     merge_zero: 'Importieren',
     merge_one: '{{count, number}} Match importieren',
     merge_other: '{{count, number}} Matches importieren',
-    merging: 'Wird importiert …',
-    mergeFailed:
-      'Der Import ist fehlgeschlagen; nichts wurde geändert. Prüf, ob auf dem Gerät Platz frei ist.',
     dateOrder: 'Welcher Tag ist {{text}}?',
     dateOrderNeeded: 'Die Datei verrät nicht, ob Tag oder Monat vorn steht. Wähl, dann geht es weiter.',
     dateOrderHint: 'Das gilt für jedes Datum in der Datei.',
@@ -212,7 +205,6 @@ export const de: typeof en = {
       rows: 'Die Datei hat mehr als {{max, number}} Zeilen. Teil sie auf und importier jeden Teil.',
       columns: 'Die Datei hat mehr als {{max, number}} Spalten.',
       nesting: 'Die Datei ist mehr als {{max, number}} Ebenen tief verschachtelt.',
-      unopened: 'Die Datei ließ sich nicht öffnen. Wähl sie noch mal aus.',
     },
   },
 };

@@ -40,7 +40,7 @@ export function PlanSummary({ title, plan, unreadable, isDated }: Props): ReactN
   return (
     <Stack inset>
       <Card testID="import-preview">
-        <Text variant="label" tone="muted">
+        <Text variant="label" tone="accentInk">
           {title}
         </Text>
         <Inline wrap gap="m">
