@@ -11,7 +11,9 @@ export interface Reading extends OrderFinding {
 /** While `order` is null the matches are provisional, and must not be imported. */
 export function interpret(sheet: Sheet, chosenOrder: DateOrder | null): Reading {
   const { date, eventDate } = sheet.columns;
-  const found = findDateOrder(sheet.rows.flatMap((row) => [cellOf(row, date), cellOf(row, eventDate)]));
+  const found = findDateOrder(
+    sheet.rows.flatMap((row) => [cellOf(row, date), cellOf(row, eventDate)]),
+  );
   const order = (found.doubt && chosenOrder) ?? found.order;
   const { rows, unreadable } = readRows(sheet, order ?? 'dayFirst');
   return { order, doubt: found.doubt, unreadable, matches: fileMatches(rows, sheet.source) };

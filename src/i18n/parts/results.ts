@@ -153,7 +153,8 @@ export const de: typeof en = {
     merge_one: '{{count, number}} Match importieren',
     merge_other: '{{count, number}} Matches importieren',
     dateOrder: 'Welcher Tag ist {{text}}?',
-    dateOrderNeeded: 'Die Datei verrät nicht, ob Tag oder Monat vorn steht. Wähl, dann geht es weiter.',
+    dateOrderNeeded:
+      'Die Datei verrät nicht, ob Tag oder Monat vorn steht. Wähl, dann geht es weiter.',
     dateOrderHint: 'Das gilt für jedes Datum in der Datei.',
     formatHint_one: 'Für {{count, number}} Match, zu dem die Datei kein Format nennt.',
     formatHint_other: 'Für die {{count, number}} Matches, zu denen die Datei kein Format nennt.',

@@ -12,7 +12,10 @@ export interface OpenedResults {
 }
 
 /** All that a preview needs. Throws a `FileRefusal` for a file that is no list of results. */
-export async function openResults({ db, live }: Services, file: PickedFile): Promise<OpenedResults> {
+export async function openResults(
+  { db, live }: Services,
+  file: PickedFile,
+): Promise<OpenedResults> {
   checkFile(file);
   const { heroes, formats } = live.getState();
   const sheet = readFile(await file.read(0, file.size), heroes);
