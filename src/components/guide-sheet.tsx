@@ -1,8 +1,6 @@
-import { router } from 'expo-router';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Matchup } from '@/domain/guide';
 import { useBriefing, type Rivals } from '@/services/briefing';
 import { useGuidesFor } from '@/services/guides';
 import { Button, IconButton } from '@/ui/button';
@@ -10,16 +8,9 @@ import { Sheet } from '@/ui/sheet';
 import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import type { Action } from '@/ui/touchable';
+import { editGuide, WriteGuideButton } from './guide-link';
 import { MatchupMark, useMatchupTitle } from './matchup';
 import { LastNote, Records } from './past-matches';
-
-/** Opens the guide for that matchup, or a new one if there is none. */
-export function editGuide({ myHeroId, oppHeroId, oppClass }: Partial<Nullable<Matchup>>): void {
-  const given = Object.entries({ myHeroId, oppHeroId, oppClass }).filter(([, value]) => value);
-  router.navigate({ pathname: '/guide-edit', params: Object.fromEntries(given) });
-}
-
-type Nullable<Shape> = { [Key in keyof Shape]: Shape[Key] | null };
 
 interface Props {
   pairing: Rivals;
@@ -71,18 +62,5 @@ export function GuideSheet({ pairing, onClose, onStart }: Props): ReactNode {
       )}
       {briefing && <LastNote briefing={briefing} />}
     </Sheet>
-  );
-}
-
-export function WriteGuideButton({ onPress }: { onPress: Action }): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <Button
-      testID="write-guide"
-      kind="quiet"
-      icon={PenLine}
-      label={t('guides.write')}
-      onPress={onPress}
-    />
   );
 }

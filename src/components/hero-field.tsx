@@ -7,7 +7,7 @@ import { Sheet } from '@/ui/sheet';
 import { HeroMark } from './hero-mark';
 import { HeroPicker, type HeroPickerProps } from './hero-picker';
 
-interface Choosing extends Pick<HeroPickerProps, 'side' | 'formatId' | 'offers'> {
+interface Choosing extends Pick<HeroPickerProps, 'side' | 'formatId' | 'offers' | 'initialQuery'> {
   /** Offers picking no hero, under this title. */
   noneTitle?: string;
   onChange: (heroId: string | null) => unknown;
@@ -29,9 +29,15 @@ export function HeroSheet(props: Choosing & { title: string; onClose: () => void
   );
 }
 
-type Props = Choosing & FieldProps & { heroId: string | null; testID?: string };
+interface Props extends Choosing, FieldProps {
+  heroId: string | null;
+  /** In place of a hero, where one has to be picked. */
+  placeholder?: string;
+  testID?: string;
+}
 
-export function HeroField({ label, error, hint, heroId, testID, ...choosing }: Props): ReactNode {
+export function HeroField(props: Props): ReactNode {
+  const { label, error, hint, heroId, placeholder, testID, ...choosing } = props;
   const { t } = useTranslation();
   const hero = useHero(heroId);
   const [open, setOpen] = useState(false);
@@ -39,7 +45,7 @@ export function HeroField({ label, error, hint, heroId, testID, ...choosing }: P
     <>
       <PickerField
         {...{ label, error, hint, testID }}
-        text={hero?.name ?? choosing.noneTitle ?? t('terms.unknownHero')}
+        text={hero?.name ?? placeholder ?? choosing.noneTitle ?? t('terms.unknownHero')}
         leading={<HeroMark hero={hero} size={26} />}
         onPress={() => setOpen(true)}
       />

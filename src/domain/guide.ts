@@ -30,3 +30,77 @@ export function guidesFor(guides: Guide[], myHeroId: string, theirs: Hero | null
     guides.filter((guide) => isSameMatchup(guide, matchup)),
   );
 }
+
+export const SCOPES = ['hero', 'class', 'general'] as const;
+export type Scope = (typeof SCOPES)[number];
+
+export function scopeOf({ oppHeroId, oppClass }: Omit<Matchup, 'myHeroId'>): Scope {
+  if (oppHeroId !== null) return 'hero';
+  return oppClass === null ? 'general' : 'class';
+}
+
+/** What the editor is opened on. Without my hero, it is a guide of which nothing is known yet. */
+export type GuideAddress = Omit<Matchup, 'myHeroId'> & { myHeroId: string | null };
+
+/** What the editor holds. It keeps a class and a hero, so that changing the scope loses neither. */
+export interface GuideInput extends GuideAddress {
+  scope: Scope;
+  text: string;
+}
+
+/** Typed text that is not in a guide yet. There is at most one for each address. */
+export interface GuideDraft {
+  address: GuideAddress;
+  /** The guide whose text it replaces. Null when it is new text, to be added to whatever exists. */
+  guideId: string | null;
+  input: GuideInput;
+}
+
+export interface StoredGuide {
+  address: GuideAddress;
+  guide: Guide | null;
+  draft: GuideDraft | null;
+}
+
+/** Null while a choice is missing. */
+export function matchupOf({ myHeroId, scope, oppHeroId, oppClass }: GuideInput): Matchup | null {
+  if (myHeroId === null) return null;
+  const matchup = {
+    myHeroId,
+    oppHeroId: scope === 'hero' ? oppHeroId : null,
+    oppClass: scope === 'class' ? oppClass : null,
+  };
+  return scopeOf(matchup) === scope ? matchup : null;
+}
+
+const BREAK = '\n\n';
+
+/** One text below the other, unless the first already holds the second as whole paragraphs. */
+export function joinTexts(first: string, second: string): string {
+  const [upper, lower] = [first.trim(), second.trim()];
+  if (upper === '') return second;
+  if (lower === '' || `${BREAK}${upper}${BREAK}`.includes(BREAK + lower + BREAK)) return first;
+  return first.trimEnd() + BREAK + second;
+}
+
+/** What the editor opens with: the draft if there is one, else the guide, else a blank text. */
+export function openingDraft(
+  { address, guide, draft }: StoredGuide,
+  heroes: Hero[],
+  usualHeroId: string | null,
+): GuideDraft {
+  const find = (id: string | null): Hero | undefined => heroes.find((hero) => hero.id === id);
+  const isBlank = Object.values(address).every((part) => part === null);
+  const input: GuideInput = draft?.input ?? {
+    myHeroId: address.myHeroId ?? usualHeroId,
+    scope: isBlank ? 'class' : scopeOf(address),
+    oppHeroId: address.oppHeroId,
+    oppClass: address.oppClass ?? find(address.oppHeroId)?.classes[0] ?? null,
+    text: guide?.text ?? '',
+  };
+  // A draft can outlive its guide and its heroes. Its text is then new text, for a new choice.
+  const replaces = guide && (!draft || draft.guideId === guide.id);
+  const myHeroId = find(input.myHeroId)?.id ?? null;
+  const oppHeroId = find(input.oppHeroId)?.id ?? null;
+  return { address, guideId: replaces ? guide.id : null, input: { ...input, myHeroId, oppHeroId } };
+}

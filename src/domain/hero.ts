@@ -1,4 +1,5 @@
 import { search } from './search';
+import { fold } from './text';
 
 export const HERO_CLASSES = [
   'Adjudicator',
@@ -31,6 +32,9 @@ export interface Hero {
   builtIn: boolean;
 }
 
+/** What the player enters for a custom hero. */
+export type HeroDetails = Pick<Hero, 'name' | 'classes' | 'lifeByFormat'>;
+
 export function isKnownClass(name: string): name is HeroClass {
   return (HERO_CLASSES as readonly string[]).includes(name);
 }
@@ -60,6 +64,8 @@ export function searchHeroes(
   return search(heroes, query, (hero) => hero.name, classes);
 }
 
+const RECENT_SHOWN = 5;
+
 export interface HeroGroups {
   recent: Hero[];
   suited: Hero[];
@@ -69,7 +75,15 @@ export interface HeroGroups {
 /** The order of a hero picker. A format only ever orders the list; it never blocks a pick. */
 export function groupHeroes(heroes: Hero[], recentIds: string[], formatId?: string): HeroGroups {
   const suits = (hero: Hero): boolean => formatId === undefined || lifeIn(hero, formatId) !== null;
-  const recent = recentIds.flatMap((id) => heroes.filter((hero) => hero.id === id && suits(hero)));
+  const recent = recentIds
+    .flatMap((id) => heroes.filter((hero) => hero.id === id && suits(hero)))
+    .slice(0, RECENT_SHOWN);
   const rest = heroes.filter((hero) => !recent.includes(hero));
   return { recent, suited: rest.filter(suits), others: rest.filter((hero) => !suits(hero)) };
+}
+
+/** The catalog hero that a custom one seems to have stood in for. */
+export function catalogTwin(custom: Hero, heroes: Hero[]): Hero | null {
+  const plain = (hero: Hero): string => fold(hero.name).replace(/\s/g, '');
+  return heroes.find((hero) => hero.builtIn && plain(hero) === plain(custom)) ?? null;
 }

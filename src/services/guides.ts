@@ -3,10 +3,16 @@ import { guidesFor, type Guide } from '@/domain/guide';
 import { useHero } from './live';
 import { useRead } from './read';
 
+/** Empty until they are read. */
+export function useGuidesOf(myHeroId: string | null): Guide[] {
+  const guides = useRead(['guidesOf', myHeroId], (db) => guidesOf(db, myHeroId));
+  return guides?.filter((guide) => guide.myHeroId === myHeroId) ?? [];
+}
+
 /** The guides that apply, the most specific first. Empty until they are read. */
 export function useGuidesFor(myHeroId: string | null, oppHeroId: string | null): Guide[] {
   // Reading all of my hero's guides means that they are at hand the moment the opponent is picked.
-  const guides = useRead(['guidesOf', myHeroId], (db) => guidesOf(db, myHeroId));
+  const guides = useGuidesOf(myHeroId);
   const theirs = useHero(oppHeroId);
-  return guides && myHeroId !== null ? guidesFor(guides, myHeroId, theirs) : [];
+  return myHeroId === null ? [] : guidesFor(guides, myHeroId, theirs);
 }

@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/components/missing-screen';
+export { GuidesScreen as default } from '@/features/guides/guides-screen';

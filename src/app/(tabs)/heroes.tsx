@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/components/missing-screen';
+export { HeroesScreen as default } from '@/features/heroes/heroes-screen';

@@ -13,17 +13,12 @@ const OFFERED = 3;
 /** Attaches the match to an open event, as its next round. */
 export function EventChoice({ form }: { form: SetupForm }): ReactNode {
   const { t } = useTranslation();
-  const { control, setValue } = form;
+  const { control } = form;
   const { field } = useController({ control, name: 'eventId' });
   const events = useEvents() ?? [];
   const latest = events.filter((event) => event.status === 'open').slice(0, OFFERED);
   const offered = events.filter((event) => latest.includes(event) || event.id === field.value);
   if (offered.length === 0) return null;
-
-  function choose(eventId: string | null): void {
-    field.onChange(eventId);
-    setValue('round', '', { shouldValidate: true });
-  }
 
   const segments = [
     { value: null, label: t('terms.noEvent'), testID: 'event-option-none' },
@@ -36,7 +31,7 @@ export function EventChoice({ form }: { form: SetupForm }): ReactNode {
         label={t('terms.event')}
         segments={segments}
         value={field.value}
-        onChange={choose}
+        onChange={field.onChange}
       />
       {field.value !== null && (
         <FormField

@@ -1,5 +1,5 @@
 import Heart from 'lucide-react-native/icons/heart';
-import Repeat from 'lucide-react-native/icons/repeat-2';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +12,8 @@ import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { RADIUS, SPACE, useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+
+const VERSUS = { width: 44, height: 26 };
 
 interface Corner {
   /** Who plays this hero. */
@@ -38,28 +40,28 @@ function HeroPlate({ player, hero, life, onChange, testID }: Corner): ReactNode 
       onPress={onChange}
     >
       <View style={styles.watermark}>
-        <Icon glyph={glyph} size={120} tone="onFill" />
+        <Icon glyph={glyph} size={132} tone="onFill" />
       </View>
-      <Inline>
-        <Stack grow>
-          <Text variant="label" tone="onFill" numberOfLines={1}>
+      <Stack grow>
+        <Inline>
+          <Text variant="label" tone="onFill" numberOfLines={1} style={styles.player}>
             {player}
           </Text>
-        </Stack>
-        <Icon glyph={Repeat} size={18} tone="onFill" />
-      </Inline>
+          <Icon glyph={Pencil} size={14} tone="onFill" />
+        </Inline>
+        <Text variant="title" tone="onFill" numberOfLines={3}>
+          {hero.name}
+        </Text>
+        <Text variant="caption" tone="onFill" numberOfLines={2}>
+          {classes}
+        </Text>
+      </Stack>
       <Inline gap="xs">
+        <Icon glyph={Heart} size={18} tone="onFill" />
         <Text variant="display" tone="onFill">
           {shownLife}
         </Text>
-        <Icon glyph={Heart} size={18} tone="onFill" />
       </Inline>
-      <Text variant="heading" tone="onFill" numberOfLines={3}>
-        {hero.name}
-      </Text>
-      <Text variant="caption" tone="onFill" numberOfLines={2}>
-        {classes}
-      </Text>
     </Touchable>
   );
 }
@@ -69,30 +71,30 @@ export function PairingBoard({ mine, theirs }: { mine: Corner; theirs: Corner })
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <Inline inset gap="xs" style={styles.board}>
+    <Stack inset>
       <HeroPlate {...mine} />
-      <HeroPlate {...theirs} />
       <View pointerEvents="none" style={styles.versus}>
-        <Slant width={38} height={28} color={colors.ground}>
+        <Slant {...VERSUS} color={colors.ground}>
           <Text variant="label" maxFontSizeMultiplier={1}>
             {t('setup.versus')}
           </Text>
         </Slant>
       </View>
-    </Inline>
+      <HeroPlate {...theirs} />
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  board: { alignItems: 'stretch' },
   plate: {
-    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
     overflow: 'hidden',
-    paddingVertical: SPACE.m,
-    paddingLeft: SPACE.l + SPACE.xs,
-    paddingRight: SPACE.m,
+    padding: SPACE.l,
     borderRadius: RADIUS.control,
   },
-  watermark: { position: 'absolute', right: -SPACE.l, bottom: -SPACE.l, opacity: 0.12 },
-  versus: { position: 'absolute', top: 54, left: 0, right: 0, alignItems: 'center' },
+  player: { flexShrink: 1 },
+  watermark: { position: 'absolute', right: 88, opacity: 0.12 },
+  versus: { zIndex: 1, alignItems: 'center', marginVertical: (SPACE.xs - VERSUS.height) / 2 },
 });

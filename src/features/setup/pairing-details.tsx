@@ -1,4 +1,4 @@
-import Repeat from 'lucide-react-native/icons/repeat-2';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -75,7 +75,7 @@ export function PairingDetails({ mine, format, theirs, form, onChange }: Props):
           title={format.name}
           detail={round}
           leading={<Icon glyph={Timer} tone="muted" />}
-          trailing={<Icon glyph={Repeat} size={18} tone="muted" />}
+          trailing={<Icon glyph={Pencil} size={18} tone="muted" />}
           onPress={() => onChange('formatId')}
         />
       </Stack>

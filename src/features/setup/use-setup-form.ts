@@ -1,17 +1,32 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import { useLayoutEffect } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { nextRound } from '@/domain/event';
 import { proposedLife, SETUP_FORM, type SetupInput, type SetupOutput } from '@/domain/setup-form';
+import { useEvents, useStanding } from '@/services/events';
 import { useHero } from '@/services/live';
 import type { Picks } from './use-steps';
 
 export type SetupForm = UseFormReturn<SetupInput, unknown, SetupOutput>;
 
+type Given = Pick<SetupInput, 'oppName' | 'eventId' | 'round'>;
+
+/** Numbers the round whenever the event changes, and lets go of an event that was deleted. */
+function useEventRound({ control, setValue }: SetupForm, given: Given): void {
+  const eventId = useWatch({ control, name: 'eventId' });
+  const isGone = useEvents()?.every((event) => event.id !== eventId);
+  const standing = useStanding(eventId);
+  const numbered = standing?.id === eventId ? String(nextRound(standing).round) : '';
+  const round = eventId !== null && eventId === given.eventId ? given.round || numbered : numbered;
+
+  useLayoutEffect(() => {
+    if (isGone) setValue('eventId', null);
+    setValue('round', round, { shouldValidate: true });
+  }, [setValue, isGone, eventId, round]);
+}
+
 /** What is typed during set-up. A starting life follows its hero and the format. */
-export function useSetupForm(
-  { myHeroId, formatId, oppHeroId }: Picks,
-  given: Pick<SetupInput, 'oppName' | 'eventId' | 'round'>,
-): SetupForm {
+export function useSetupForm({ myHeroId, formatId, oppHeroId }: Picks, given: Given): SetupForm {
   const startLifeMe = proposedLife(useHero(myHeroId), formatId);
   const startLifeOpp = proposedLife(useHero(oppHeroId), formatId);
   const form = useForm({
@@ -31,5 +46,6 @@ export function useSetupForm(
     clearErrors('startLifeOpp');
   }, [setValue, clearErrors, startLifeOpp, oppHeroId, formatId]);
 
+  useEventRound(form, given);
   return form;
 }

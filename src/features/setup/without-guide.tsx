@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { WriteGuideButton } from '@/components/guide-sheet';
+import { WriteGuideButton } from '@/components/guide-link';
 import { LastNote, Records } from '@/components/past-matches';
 import { played } from '@/domain/results';
 import { useBriefing, type Rivals } from '@/services/briefing';

@@ -1,0 +1,1 @@
+export { GuideEditScreen as default } from '@/features/guides/guide-edit-screen';

@@ -1,0 +1,1 @@
+export { HeroEditScreen as default } from '@/features/heroes/hero-edit-screen';

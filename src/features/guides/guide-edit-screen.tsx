@@ -1,0 +1,28 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { GuideAddress } from '@/domain/guide';
+import { useStoredGuide } from '@/services/guide-editing';
+import { useRecentHeroIds } from '@/services/recent-heroes';
+import { Screen } from '@/ui/screen';
+import { GuideEditor } from './guide-editor';
+
+export function GuideEditScreen(): ReactNode {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<Partial<Record<keyof GuideAddress, string>>>();
+  const stored = useStoredGuide({
+    myHeroId: params.myHeroId || null,
+    oppHeroId: params.oppHeroId || null,
+    oppClass: (!params.oppHeroId && params.oppClass) || null,
+  });
+  const recentIds = useRecentHeroIds('me');
+
+  if (!stored || !recentIds) return <Screen title={t('guideSheet.title')} />;
+  return (
+    <GuideEditor
+      key={JSON.stringify(stored.address)}
+      stored={stored}
+      usualHeroId={recentIds[0] ?? null}
+    />
+  );
+}

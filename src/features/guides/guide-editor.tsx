@@ -1,0 +1,85 @@
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { FormField } from '@/components/form-field';
+import { useMatchupTitle } from '@/components/matchup';
+import { openingDraft, type StoredGuide } from '@/domain/guide';
+import { MAX_LENGTH } from '@/domain/limits';
+import { discardDraft } from '@/services/guide-editing';
+import { useHero, useLive } from '@/services/live';
+import { Button } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
+import { Screen } from '@/ui/screen';
+import { Inline, Stack } from '@/ui/stack';
+import { GuideActions } from './guide-actions';
+import { MatchupFields } from './matchup-fields';
+import { useGuideEditing } from './use-guide-editing';
+
+interface Props {
+  stored: StoredGuide;
+  /** My hero for a guide that is opened on none. */
+  usualHeroId: string | null;
+}
+
+export function GuideEditor({ stored, usualHeroId }: Props): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const titleOf = useMatchupTitle();
+  const heroes = useLive((state) => state.heroes);
+  // Both stay as they were on opening, so that saving does not redraw a screen that is leaving.
+  const [opening] = useState(() => openingDraft(stored, heroes, usualHeroId));
+  const [guide] = useState(opening.guideId === null ? null : stored.guide);
+
+  const savedText = guide?.text ?? '';
+  const editing = useGuideEditing(opening, savedText);
+  const { form, save, finish } = editing;
+  const hasChanges = useWatch({ control: form.control, name: 'text' }) !== savedText;
+  const mine = useHero(guide?.myHeroId);
+
+  async function discard(): Promise<void> {
+    const question = { title: t('common.unsavedTitle'), message: t('common.unsavedMessage') };
+    if (await confirm({ ...question, action: t('common.discard') })) {
+      await finish((services) => discardDraft(services, opening.address));
+    }
+  }
+
+  const footer = (
+    <Inline wrap>
+      {hasChanges && (
+        <Button testID="discard-guide" label={t('common.discard')} onPress={discard} />
+      )}
+      <Button grow testID="save-guide" kind="primary" label={t('common.save')} onPress={save} />
+    </Inline>
+  );
+
+  return (
+    <Screen
+      title={guide ? titleOf(guide) : t('guides.new')}
+      subtitle={mine?.name}
+      actions={guide && <GuideActions guide={guide} editing={editing} />}
+      footer={footer}
+    >
+      <Stack inset gap="m">
+        {!guide && <MatchupFields form={form} />}
+        <FormField
+          control={form.control}
+          name="text"
+          testID="guide-input"
+          label={t('guides.text')}
+          placeholder={t('guides.placeholder')}
+          hint={t('guides.textHint')}
+          limit={MAX_LENGTH.guide}
+          multiline
+          style={guide ? styles.alone : styles.text}
+        />
+      </Stack>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A field that grew with its text would take the cursor under the keyboard.
+  text: { height: 220 },
+  alone: { height: 320 },
+});

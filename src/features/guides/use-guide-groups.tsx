@@ -1,0 +1,79 @@
+import { useTranslation } from 'react-i18next';
+import { MatchupMark, useMatchupTitle } from '@/components/matchup';
+import {
+  matchupOf,
+  scopeOf,
+  SCOPES,
+  type Guide,
+  type GuideAddress,
+  type GuideDraft,
+} from '@/domain/guide';
+import { matcher } from '@/domain/text';
+import { useLive } from '@/services/live';
+import type { Group } from '@/ui/headed-list';
+import type { RowProps } from '@/ui/row';
+
+const EXCERPT_LENGTH = 90;
+
+export interface GuideEntry {
+  key: string;
+  address: GuideAddress;
+  row: RowProps;
+}
+
+function excerpt(text: string): string {
+  const letters = [
+    ...text
+      .trim()
+      .slice(0, 4 * EXCERPT_LENGTH)
+      .replace(/\s*\n\s*/g, ' · '),
+  ];
+  const start = letters.slice(0, EXCERPT_LENGTH).join('');
+  return letters.length > EXCERPT_LENGTH ? `${start.trimEnd()}…` : start;
+}
+
+/** Drafts, then the guides that the query finds, under each of my heroes. */
+export function useGuideGroups(
+  guides: Guide[],
+  drafts: GuideDraft[],
+  query: string,
+): Group<GuideEntry>[] {
+  const { t } = useTranslation();
+  const titleOf = useMatchupTitle();
+  const heroes = useLive((state) => state.heroes);
+  const matches = query.trim() === '' ? () => true : matcher(query);
+
+  function draftEntry({ address, input }: GuideDraft): GuideEntry {
+    const matchup = matchupOf(input);
+    const mine = heroes.find((hero) => hero.id === input.myHeroId);
+    const title = mine && matchup ? `${mine.name} ${titleOf(matchup)}` : t('guides.new');
+    const leading = <MatchupMark against={matchup ?? address} />;
+    const row = { testID: 'guide-draft', title, detail: excerpt(input.text), leading };
+    return { key: JSON.stringify(address), address, row };
+  }
+
+  function guideEntry(guide: Guide): GuideEntry {
+    const leading = <MatchupMark against={guide} />;
+    const row = {
+      testID: 'guide-row',
+      title: titleOf(guide),
+      detail: excerpt(guide.text),
+      leading,
+    };
+    return { key: guide.id, address: guide, row };
+  }
+
+  const rank = (guide: Guide): number => SCOPES.indexOf(scopeOf(guide));
+  const byHero = heroes.map((hero) => ({
+    key: `hero:${hero.id}`,
+    title: hero.name,
+    items: guides
+      .filter((guide) => guide.myHeroId === hero.id)
+      .filter((guide) => matches([hero.name, titleOf(guide), guide.oppClass, guide.text].join(' ')))
+      .sort((a, b) => rank(a) - rank(b) || titleOf(a).localeCompare(titleOf(b)))
+      .map(guideEntry),
+  }));
+  const unfinished = drafts.filter((draft) => matches(draft.input.text)).map(draftEntry);
+
+  return [{ key: 'drafts', title: t('guides.drafts'), items: unfinished }, ...byHero];
+}

@@ -1,0 +1,67 @@
+import { router, type Href } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { guideHref } from '@/components/guide-link';
+import { HeroMark } from '@/components/hero-mark';
+import { LifeFigure } from '@/components/hero-row';
+import { useHeroText } from '@/components/hero-text';
+import { lifeIn, printedLife, type Hero } from '@/domain/hero';
+import { useLive } from '@/services/live';
+import { Button } from '@/ui/button';
+import { Row } from '@/ui/row';
+import { Sheet } from '@/ui/sheet';
+import { Stack } from '@/ui/stack';
+
+/** What the catalog says of a hero, and what can be done with it. */
+export function CatalogHeroSheet({
+  hero,
+  onClose,
+}: {
+  hero: Hero;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const classes = useHeroText().classes(hero);
+  const formats = useLive((state) => state.formats);
+  const suited = formats.filter((format) => lifeIn(hero, format.id) !== null);
+  const life = printedLife(hero);
+
+  function leaveFor(href: Href): void {
+    onClose();
+    router.navigate(href);
+  }
+
+  const play = (
+    <Button
+      testID="play-hero"
+      kind="primary"
+      label={t('heroes.play')}
+      onPress={() => leaveFor({ pathname: '/new-match', params: { myHeroId: hero.id } })}
+    />
+  );
+
+  return (
+    <Sheet testID="hero-sheet" title={hero.name} onClose={onClose} footer={play}>
+      <Stack>
+        <Row
+          title={classes}
+          detail={suited.map((format) => format.name).join(' · ')}
+          leading={<HeroMark hero={hero} size={48} />}
+          trailing={life !== null && <LifeFigure life={life} />}
+        />
+        <Row
+          leads
+          testID="guide-for-hero"
+          title={t('heroes.guideFor')}
+          onPress={() => leaveFor(guideHref({ myHeroId: hero.id }))}
+        />
+        <Row
+          leads
+          testID="guide-against-hero"
+          title={t('heroes.guideAgainst')}
+          onPress={() => leaveFor(guideHref({ oppHeroId: hero.id }))}
+        />
+      </Stack>
+    </Sheet>
+  );
+}

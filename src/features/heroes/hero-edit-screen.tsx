@@ -1,0 +1,117 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useLocalSearchParams } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ClassField } from '@/components/class-field';
+import { FormField } from '@/components/form-field';
+import { MissingScreen } from '@/components/missing-screen';
+import { useCommand } from '@/components/use-command';
+import { useLeaveGuard } from '@/components/use-leave-guard';
+import type { Hero, HeroDetails } from '@/domain/hero';
+import { heroForm, heroInput } from '@/domain/hero-form';
+import { changeHero, createHero } from '@/services/heroes';
+import { useHero, useLive } from '@/services/live';
+import type { Services } from '@/services/services';
+import { Button } from '@/ui/button';
+import { useGoBack } from '@/ui/go-back';
+import { Screen } from '@/ui/screen';
+import { Stack } from '@/ui/stack';
+import { toast } from '@/ui/toast';
+import { LifeFields } from './life-fields';
+import { RetireHero } from './retire-hero';
+
+export function HeroEditScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id?: string }>();
+  return <HeroAsOpened key={id} id={id} />;
+}
+
+/** The form outlives its hero, so that deleting does not flash "Nothing here" on the way out. */
+function HeroAsOpened({ id }: { id?: string }): ReactNode {
+  const [hero] = useState(useHero(id));
+  if (id !== undefined && (!hero || hero.builtIn)) return <MissingScreen />;
+  return <HeroEditor hero={hero} />;
+}
+
+function HeroEditor({ hero }: { hero: Hero | null }): ReactNode {
+  const { t } = useTranslation();
+  const run = useCommand();
+  const goBack = useGoBack('/heroes');
+  const [heroes] = useState(useLive((state) => state.heroes));
+  const [formats] = useState(useLive((state) => state.formats));
+  const formatIds = formats.map((format) => format.id);
+
+  const { control, formState, handleSubmit, setFocus } = useForm({
+    resolver: valibotResolver(heroForm(hero, heroes, formatIds)),
+    mode: 'onChange',
+    defaultValues: heroInput(hero, formatIds),
+  });
+  const first = useController({ control, name: 'firstClass' }).field;
+  const second = useController({ control, name: 'secondClass' }).field;
+  const release = useLeaveGuard(formState.isDirty);
+  const finished = useRef(false);
+
+  /** Runs the screen's last command once, and leaves if it worked. */
+  async function finish(command: (services: Services) => Promise<unknown>): Promise<void> {
+    if (finished.current) return;
+    finished.current = await run(command);
+    if (!finished.current) return;
+    release();
+    goBack();
+  }
+
+  function save(details: HeroDetails): Promise<void> {
+    return finish(async (services) => {
+      await (hero ? changeHero(services, hero.id, details) : createHero(services, details));
+      toast.success(t('heroes.saved'));
+    });
+  }
+
+  const footer = (
+    <Button
+      testID="save-hero"
+      kind="primary"
+      label={t('common.save')}
+      onPress={() => handleSubmit(save)()}
+    />
+  );
+
+  return (
+    <Screen title={t(hero ? 'heroes.edit' : 'heroes.new')} footer={footer}>
+      <Stack inset gap="m">
+        <FormField
+          control={control}
+          name="name"
+          testID="hero-name"
+          label={t('heroes.name')}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <ClassField
+          testID="hero-class"
+          label={t('heroes.class')}
+          noneTitle={t('classes.none')}
+          value={first.value}
+          onChange={first.onChange}
+        />
+        {(first.value ?? second.value) !== null && (
+          <ClassField
+            testID="hero-second-class"
+            label={t('heroes.secondClass')}
+            noneTitle={t('heroes.noSecondClass')}
+            value={second.value}
+            onChange={second.onChange}
+          />
+        )}
+      </Stack>
+      <LifeFields control={control} formats={formats} />
+      {hero && (
+        <RetireHero
+          hero={hero}
+          finish={finish}
+          onRename={() => setFocus('name', { shouldSelect: true })}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { HeroBrowser } from '@/components/hero-browser';
+import { HeroRow } from '@/components/hero-row';
+import { useHeroText } from '@/components/hero-text';
+import type { Hero } from '@/domain/hero';
+import { useLive } from '@/services/live';
+import { Button } from '@/ui/button';
+import type { Group } from '@/ui/headed-list';
+import { Screen } from '@/ui/screen';
+import { CatalogHeroSheet } from './catalog-hero-sheet';
+
+/** Custom heroes, then the catalog by each hero's first class. */
+function useHeroGroups(): Group<Hero>[] {
+  const { t } = useTranslation();
+  const { className } = useHeroText();
+  const heroes = useLive((state) => state.heroes);
+  const catalog = heroes.filter((hero) => hero.builtIn);
+  const ofClass = (name?: string): Hero[] => catalog.filter((hero) => hero.classes[0] === name);
+
+  const classes = [...new Set(catalog.flatMap((hero) => hero.classes[0] ?? []))]
+    .map((name) => ({ key: `class:${name}`, title: className(name), items: ofClass(name) }))
+    .sort((a, b) => a.title.localeCompare(b.title));
+
+  return [
+    { key: 'custom', title: t('heroes.custom'), items: heroes.filter((hero) => !hero.builtIn) },
+    ...classes,
+    { key: 'classless', title: t('classes.none'), items: ofClass() },
+  ];
+}
+
+export function HeroesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const groups = useHeroGroups();
+  const [shown, setShown] = useState<Hero | null>(null);
+
+  function open(hero: Hero): void {
+    Keyboard.dismiss();
+    if (hero.builtIn) setShown(hero);
+    else router.navigate({ pathname: '/hero-edit', params: { id: hero.id } });
+  }
+
+  const add = (
+    <Button
+      testID="add-hero"
+      kind="primary"
+      icon={Plus}
+      label={t('heroes.add')}
+      onPress={() => router.navigate('/hero-edit')}
+    />
+  );
+
+  return (
+    <Screen tab title={t('tabs.heroes')} scroll={false} footer={add}>
+      <HeroBrowser
+        searchID="catalog-search"
+        groups={groups}
+        emptyHint={t('heroes.notFoundHint')}
+        render={(hero) => (
+          <HeroRow
+            testID={`hero-row-${hero.id}`}
+            hero={hero}
+            leads={!hero.builtIn}
+            onPress={() => open(hero)}
+          />
+        )}
+      />
+      {shown && <CatalogHeroSheet hero={shown} onClose={() => setShown(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { FormField, useProblemText } from '@/components/form-field';
+import type { Format } from '@/domain/format';
+import type { HeroDetails } from '@/domain/hero';
+import type { HeroInput } from '@/domain/hero-form';
+import { useFieldStyles } from '@/ui/field';
+import { useRowStyles } from '@/ui/row';
+import { Section } from '@/ui/section';
+import { Stack } from '@/ui/stack';
+import { Text, TYPE } from '@/ui/text';
+import { Input } from '@/ui/text-field';
+import { SIZE, SPACE } from '@/ui/theme';
+
+type HeroControl = Control<HeroInput, unknown, HeroDetails>;
+
+function FormatLife(props: { control: HeroControl; format: Format; index: number }): ReactNode {
+  const { control, format, index } = props;
+  const { t } = useTranslation();
+  const { row } = useRowStyles();
+  const { invalid } = useFieldStyles();
+  const { field, fieldState } = useController({ control, name: `lives.${index}` });
+  const { ref, value, onChange, onBlur } = field;
+  const usual = useWatch({ control, name: 'life' }).trim();
+  const error = useProblemText()(fieldState.error);
+
+  return (
+    <View style={row}>
+      <Stack grow>
+        <Text variant="strong">{format.name}</Text>
+        {error && (
+          <Text role="alert" variant="caption" tone="bad">
+            {error}
+          </Text>
+        )}
+      </Stack>
+      <Input
+        ref={ref}
+        testID={`hero-life-${format.id}`}
+        aria-label={t('heroes.lifeIn', { format: format.name })}
+        aria-invalid={!!error}
+        inputMode="numeric"
+        placeholder={usual || '–'}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        style={[TYPE.figure, styles.life, !!error && invalid]}
+      />
+    </View>
+  );
+}
+
+/** One life for all formats, which each format shows faintly until it is given its own. */
+export function LifeFields({
+  control,
+  formats,
+}: {
+  control: HeroControl;
+  formats: Format[];
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Stack inset>
+        <FormField
+          control={control}
+          name="life"
+          testID="hero-life"
+          label={t('heroes.life')}
+          hint={t('heroes.lifeHint')}
+          inputMode="numeric"
+        />
+      </Stack>
+      <Section title={t('heroes.byFormat')}>
+        <Stack inset>
+          <Text variant="caption" tone="muted">
+            {t('heroes.byFormatHint')}
+          </Text>
+        </Stack>
+        {formats.map((format, index) => (
+          <FormatLife key={format.id} control={control} format={format} index={index} />
+        ))}
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  life: { width: 72, minHeight: SIZE.target, paddingVertical: SPACE.xs, textAlign: 'center' },
+});
