@@ -23,7 +23,36 @@ const PARENTS: Reference[] = [
   ['timerStates', 'matchId', 'matches'],
 ];
 
+/** Columns that no two records of a list share, and the field that is blamed if they do. */
+const UNIQUE: [list: ListName, columns: string, field: string | null][] = [
+  ['heroes', 'id', 'id'],
+  ['formats', 'id', 'id'],
+  ['events', 'id', 'id'],
+  ['matches', 'id', 'id'],
+  ['games', 'id', 'id'],
+  ['lifeEvents', 'id', 'id'],
+  ['lifeEvents', 'log, seq', 'seq'],
+  ['guides', 'id', 'id'],
+  ['guides', 'myHeroId, oppClass, oppHeroId', 'oppClass'],
+  ['timerStates', 'matchId', 'matchId'],
+  ['settings', 'NULL', null],
+];
+
 const GAMES_OF_MATCH = 'SELECT count(*) FROM staged.games WHERE matchId = record.id';
+
+async function refuseRepeats(db: Db): Promise<void> {
+  for (const [list, columns, field] of UNIQUE) {
+    const [last] = await run<{ position: number }>(
+      db,
+      `SELECT max(position) AS position FROM staged.${list}
+        GROUP BY ${columns} HAVING count(*) > 1 LIMIT 1`,
+    );
+    if (!last) continue;
+    const record = `SELECT * FROM staged.${list} WHERE position = ?`;
+    const [bad] = await run<{ id?: string }>(db, record, last.position);
+    throw badValue({ list, ...last, id: bad?.id }, field, { kind: 'repeated' });
+  }
+}
 
 async function refuseFirst(
   db: Db,
@@ -41,6 +70,8 @@ async function refuseFirst(
 
 /** Throws a `BadFile` unless the staged records fit together. */
 export async function checkReferences(db: Db): Promise<void> {
+  await refuseRepeats(db);
+
   for (const reference of [...CATALOG_REFERENCES, ...PARENTS]) {
     const [list, field, target] = reference;
     const places = PARENTS.includes(reference) ? ['staged'] : ['staged', 'main'];

@@ -2,10 +2,9 @@
  * A file's records wait in `staged`, a database in memory, until the player has decided. Its tables
  * have the file's names and fields, and each record's `position` in its list.
  */
-import { CompiledQuery } from 'kysely';
-import { badValue, type Place } from '@/domain/backup/bad-file';
 import type { Batch } from '@/domain/backup/check';
-import { LIST_NAMES, RECORDS, type CheckedRecord, type ListName } from '@/domain/backup/records';
+import { LIST_NAMES, listsOf, RECORDS } from '@/domain/backup/records';
+import type { BackupKind, CheckedRecord, ListName } from '@/domain/backup/records';
 import { nameKey } from '@/domain/names';
 import { SIDES } from '@/domain/results';
 import type { Db } from '../schema';
@@ -37,25 +36,16 @@ const COLUMNS = {
 
 type Table = keyof typeof COLUMNS;
 
-const KEYS: Partial<Record<Table, string>> = {
-  lifeEvents: 'PRIMARY KEY (log, seq), UNIQUE (id)',
-  timerStates: 'PRIMARY KEY (position), UNIQUE (matchId)',
-  settings: 'PRIMARY KEY (position), CHECK (position = 1)',
-  logs: 'PRIMARY KEY (gameId)',
-};
+/** Life events lie in the order in which they are copied. */
+const KEYS: Partial<Record<Table, string>> = { lifeEvents: 'log, seq, position', logs: 'gameId' };
 
+/** Built once the tables are full, which is six times faster than keeping them up row by row. */
 const INDEXES = [
-  'CREATE INDEX staged.gamesByMatch ON games (matchId, "index")',
-  `CREATE UNIQUE INDEX staged.oneGuidePerMatchup
-    ON guides (myHeroId, ifnull(oppClass, ''), ifnull(oppHeroId, ''))`,
+  ...LIST_NAMES.filter((list) => COLUMNS[list].includes('id')).map(
+    (list) => `${list}ById ON ${list} (id)`,
+  ),
+  'gamesByMatch ON games (matchId, "index")',
 ];
-
-/** The field to blame for a record that its table turns down although its id is new. */
-const OTHER_KEY: Partial<Record<ListName, string>> = {
-  lifeEvents: 'seq',
-  guides: 'oppClass',
-  timerStates: 'matchId',
-};
 
 /** Without a type, a column would not be compared through its index with one of the app's. */
 function definition(column: string): string {
@@ -72,11 +62,10 @@ export async function createStaging(db: Db): Promise<void> {
   await dropStaging(db);
   await run(db, "ATTACH ':memory:' AS staged");
   for (const [table, columns] of Object.entries(COLUMNS)) {
-    const keys = KEYS[table as Table] ?? 'PRIMARY KEY (position), UNIQUE (id)';
-    const all = ['position INTEGER', ...columns.map(definition), keys];
+    const key = `PRIMARY KEY (${KEYS[table as Table] ?? 'position'})`;
+    const all = ['position INTEGER', ...columns.map(definition), key];
     await run(db, `CREATE TABLE staged.${table} (${all.join(', ')}) WITHOUT ROWID`);
   }
-  for (const index of INDEXES) await run(db, index);
 }
 
 /** Fills the staging tables from one file. */
@@ -87,41 +76,25 @@ export class Stager {
 
   constructor(private db: Db) {}
 
-  async add(batch: Batch): Promise<void> {
-    const { list, firstPosition, records } = batch;
-    const rows = this.rowsOf(batch);
-    if ((await this.insert(list, rows)) === rows.length) return;
-
-    const stored = await run<{ position: number }>(
-      this.db,
-      `SELECT position FROM staged.${list} WHERE position >= ? ORDER BY position`,
-      firstPosition,
-    );
-    const index = rows.findIndex((_, i) => stored[i]?.position !== firstPosition + i);
-    const { id } = records[index] as { id?: string };
-    throw await this.repeated({ list, position: firstPosition + index, id });
+  add(batch: Batch): Promise<void> {
+    return this.insert(batch.list, this.rowsOf(batch));
   }
 
-  async finish(): Promise<void> {
+  /** Leaves out what a file of that kind does not hold. */
+  async finish(kind: BackupKind): Promise<void> {
     const rows = [...this.logs.values()].map((log) => this.row('logs', log.position, log));
     await this.insert('logs', rows);
-  }
-
-  private async repeated(place: Place): Promise<Error> {
-    const withId = `SELECT count(*) FROM staged.${place.list} WHERE id = ?`;
-    const isIdTaken = place.id !== undefined && (await numberFrom(this.db, withId, place.id)) > 0;
-    const field = isIdTaken ? 'id' : (OTHER_KEY[place.list] ?? null);
-    return badValue(place, field, { kind: 'repeated' });
+    for (const list of LIST_NAMES) {
+      if (!listsOf(kind).includes(list)) await run(this.db, `DELETE FROM staged.${list}`);
+    }
+    for (const index of INDEXES) await run(this.db, `CREATE INDEX staged.${index}`);
   }
 
   /** One statement for a whole batch is forty times faster than one for each row. */
-  private async insert(table: Table, rows: unknown[][]): Promise<number> {
+  private async insert(table: Table, rows: unknown[][]): Promise<void> {
     const values = ['position', ...COLUMNS[table]].map((_, place) => `value ->> ${place}`);
-    const insert = `INSERT OR IGNORE INTO staged.${table} SELECT ${values} FROM jsonb_each(?)`;
-    const { numAffectedRows } = await this.db.executeQuery(
-      CompiledQuery.raw(insert, [JSON.stringify(rows)]),
-    );
-    return Number(numAffectedRows);
+    const insert = `INSERT INTO staged.${table} SELECT ${values} FROM jsonb_each(?)`;
+    await run(this.db, insert, JSON.stringify(rows));
   }
 
   private row(table: Table, position: number, record: object): unknown[] {

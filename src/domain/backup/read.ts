@@ -53,11 +53,6 @@ class BackupReader {
     return OWN_KEYS.some((key) => this.members.has(key));
   }
 
-  complain(error: unknown): void {
-    if (!(error instanceof BadFile)) throw error;
-    this.complaint ??= error;
-  }
-
   /** The checked records that end in these bytes. */
   take(bytes: Uint8Array): Batch[] {
     if (this.complaint && this.members.get('schemaVersion') !== undefined) throw this.complaint;
@@ -79,6 +74,11 @@ class BackupReader {
     checked(v.object(lists), members, null);
     if (this.complaint) throw this.complaint;
     return header;
+  }
+
+  private complain(error: unknown): void {
+    if (!(error instanceof BadFile)) throw error;
+    this.complaint ??= error;
   }
 
   private decode(bytes: Uint8Array): string {
@@ -109,17 +109,23 @@ class BackupReader {
   }
 }
 
+/** Work that is awaited only later, and must not count as unhandled if it fails before. */
+function inBackground<Value>(work: Promise<Value>): Promise<Value> {
+  work.catch(() => undefined);
+  return work;
+}
+
+/** While one chunk is parsed here, the disk reads the next and the database stores the last. */
 async function readChunks(source: Source, reader: BackupReader, sink: Sink): Promise<void> {
+  let reading = source.read(0, CHUNK_BYTES);
   let storing = Promise.resolve();
   try {
-    for (let offset = 0; offset < source.size; offset += CHUNK_BYTES) {
-      // The database takes one chunk on its own thread while the next is parsed on this one.
-      const batches = reader.take(await source.read(offset, CHUNK_BYTES));
+    for (let end = CHUNK_BYTES; end - CHUNK_BYTES < source.size; end += CHUNK_BYTES) {
+      const bytes = await reading;
+      if (end < source.size) reading = inBackground(source.read(end, CHUNK_BYTES));
+      const batches = reader.take(bytes);
       await storing;
-      const done = Math.min(1, (offset + CHUNK_BYTES) / source.size);
-      storing = sink(batches, done).catch((error: unknown) => reader.complain(error));
-      // It is awaited only after the next read, and must not count as unhandled until then.
-      storing.catch(() => undefined);
+      storing = inBackground(sink(batches, Math.min(1, end / source.size)));
     }
   } finally {
     await storing;

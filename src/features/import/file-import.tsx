@@ -8,6 +8,7 @@ import { BackupImport } from './backup-import';
 import { complaintOf } from './complaint';
 import { ImportError } from './import-error';
 import { ImportProgress } from './import-progress';
+import { ResultsImport } from './results/results-import';
 
 type Reading = { preview: Preview | null } | { error: unknown };
 
@@ -34,6 +35,6 @@ export function FileImport({ file }: { file: PickedFile }): ReactNode {
 
   if (!reading) return <ImportProgress step="reading" done={done ?? 0} />;
   if ('error' in reading) return <ImportError {...complaintOf(t, reading.error)} />;
-  if (!reading.preview) return <ImportError message={t('importFaults.syntax')} />;
+  if (!reading.preview) return <ResultsImport file={file} />;
   return <BackupImport preview={reading.preview} />;
 }

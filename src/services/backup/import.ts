@@ -4,13 +4,13 @@ import { mergeStaged } from '@/db/backup/merge';
 import { countContents, planMerge } from '@/db/backup/plan';
 import { checkReferences } from '@/db/backup/references';
 import { replaceWithStaged } from '@/db/backup/replace';
-import { run, type OnProgress } from '@/db/backup/run';
+import type { OnProgress } from '@/db/backup/run';
 import { createStaging, dropStaging, Stager } from '@/db/backup/staging';
 import { countMatches } from '@/db/match-list';
 import type { Db } from '@/db/schema';
 import { checkBatch } from '@/domain/backup/check';
 import { readBackup } from '@/domain/backup/read';
-import { LIST_NAMES, listsOf, type BackupRecords, type Header } from '@/domain/backup/records';
+import { LIST_NAMES, type BackupRecords, type Header } from '@/domain/backup/records';
 import { isEmpty, type Counts, type ImportReport } from '@/domain/backup/report';
 import { files } from '@/platform/files/files';
 import type { Services } from '../services';
@@ -69,10 +69,7 @@ export function previewFile(
     });
     if (!header) return null;
 
-    for (const list of LIST_NAMES) {
-      if (!listsOf(header.kind).includes(list)) await run(db, `DELETE FROM staged.${list}`);
-    }
-    await stager.finish();
+    await stager.finish(header.kind);
     await checkReferences(db);
     return {
       header,
@@ -143,7 +140,7 @@ async function stageRecords(db: Db, stager: Stager, records: BackupRecords): Pro
       await stager.add(checkBatch(list, from + 1, values.slice(from, from + RECORDS_PER_BATCH)));
     }
   }
-  await stager.finish();
+  await stager.finish('profile');
   await checkReferences(db);
 }
 
