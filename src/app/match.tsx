@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/components/missing-screen';
+export { MatchScreen as default } from '@/features/match/match-screen';

@@ -1,1 +1,1 @@
-export { MissingScreen as default } from '@/components/missing-screen';
+export { QuickScreen as default } from '@/features/match/quick/quick-screen';

@@ -3,19 +3,28 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '@/ui/confirm';
 
+/** A function that asks whether what was entered may be lost. */
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('common.unsavedTitle'),
+      message: t('common.unsavedMessage'),
+      action: t('common.discard'),
+    });
+}
+
 /**
  * Asks before a screen with unsaved changes is left. After saving or deleting, call the returned
  * function and then navigate.
  */
 export function useLeaveGuard(hasChanges: boolean): () => void {
-  const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const [released, setReleased] = useState(false);
 
   const disable = usePreventRemove(hasChanges && !released, async ({ repeat }) => {
-    const title = t('common.unsavedTitle');
-    const message = t('common.unsavedMessage');
-    if (!(await confirm({ title, message, action: t('common.discard') }))) return;
+    if (!(await confirmDiscard())) return;
     setReleased(true);
     repeat();
   });

@@ -19,11 +19,12 @@ export interface Burst extends LifeEvent {
   events: LifeEvent[];
 }
 
+export function sumOf(events: LifeEvent[]): number {
+  return events.reduce((sum, event) => sum + event.delta, 0);
+}
+
 export function lifeOf(startLife: number, events: LifeEvent[], seat: number): number {
-  return events.reduce(
-    (life, event) => (event.seat === seat && !event.undone ? life + event.delta : life),
-    startLife,
-  );
+  return startLife + sumOf(events.filter((event) => event.seat === seat && !event.undone));
 }
 
 function follows(earlier: LifeEvent, later: LifeEvent): boolean {
@@ -32,8 +33,7 @@ function follows(earlier: LifeEvent, later: LifeEvent): boolean {
 }
 
 function toBurst(first: LifeEvent, events: LifeEvent[]): Burst {
-  const delta = events.reduce((sum, event) => sum + event.delta, 0);
-  return { ...first, delta, lifeAfter: (events.at(-1) ?? first).lifeAfter, events };
+  return { ...first, delta: sumOf(events), lifeAfter: (events.at(-1) ?? first).lifeAfter, events };
 }
 
 /** The log in bursts. Undone events never share one with events that count. */

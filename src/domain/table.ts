@@ -34,6 +34,16 @@ export const PLAIN_SEAT: SeatSetup = { name: null, heroId: null, startLife: 20 }
 /** The round of Ultimate Pit Fight. */
 export const QUICK_GAME_MINUTES = 55;
 
+/** Whether any change of life stands. */
+export function hasChanges(table: Table | null): boolean {
+  return table?.events.some((event) => !event.undone) ?? false;
+}
+
+/** Whether the game can go on with these seats: nobody leaves, and nobody starts on other life. */
+export function fitsLog(table: Table, seats: SeatSetup[]): boolean {
+  return table.seats.every((seat, index) => seat.startLife === seats[index]?.startLife);
+}
+
 /** A fair pick from 0 to `count` - 1, given a uniform number in [0, 1). */
 export function pick(count: number, random: number): number {
   return Math.floor(random * count);

@@ -9,14 +9,13 @@ import { isUntouched, observe, type Timer } from '@/domain/timer';
 export async function closeGame(
   db: Db,
   table: Table | null,
-  result: Pick<Game, 'outcome' | 'number'>,
+  result: Pick<Game, 'outcome' | 'number'> & { note?: string },
   now: number,
 ): Promise<void> {
   if (!table) return;
   const [me, opp] = table.events.length > 0 ? table.seats : [];
   await updateGame(db, table.gameKey, {
-    outcome: result.outcome,
-    number: result.number,
+    ...result,
     endedAt: now,
     endLifeMe: me?.life ?? null,
     endLifeOpp: opp?.life ?? null,

@@ -26,6 +26,8 @@ export interface MatchSetup extends Pairing {
 export interface GameResult {
   outcome: Outcome;
   number: number;
+  /** In place of what was stored while it was typed. */
+  note?: string;
 }
 
 /** Resolves to the new match's id. Its timer is set to the format's length, and not yet running. */

@@ -25,8 +25,6 @@ interface Props {
   onClose: () => void;
   /** Nearly the whole screen, for content that is a list and scrolls by itself. */
   tall?: boolean;
-  /** Turned to the player across the table. */
-  flipped?: boolean;
   footer?: ReactNode;
   /** Runs from edge to edge, as in a `Screen`. */
   children?: ReactNode;
@@ -59,12 +57,11 @@ function useEntrance(): Animated.Value {
   return offset;
 }
 
-function Panel({ title, onClose, tall, flipped, footer, children, testID }: Props): ReactNode {
+function Panel({ title, onClose, tall, footer, children, testID }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const translateY = useEntrance();
   const { top, bottom, left, right } = useSafeAreaInsets();
-  const [far, near] = flipped ? [bottom, top] : [top, bottom];
   const side = Math.max(left, right);
 
   return (
@@ -72,11 +69,7 @@ function Panel({ title, onClose, tall, flipped, footer, children, testID }: Prop
       <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
       <View
         pointerEvents="box-none"
-        style={[
-          styles.frame,
-          { paddingTop: far + SPACE.l, paddingHorizontal: side },
-          flipped && styles.flipped,
-        ]}
+        style={[styles.frame, { paddingTop: top + SPACE.l, paddingHorizontal: side }]}
       >
         <Animated.View
           testID={testID}
@@ -84,7 +77,7 @@ function Panel({ title, onClose, tall, flipped, footer, children, testID }: Prop
           style={[
             styles.panel,
             tall && styles.tall,
-            { paddingBottom: near, transform: [{ translateY }] },
+            { paddingBottom: bottom, transform: [{ translateY }] },
           ]}
         >
           <Inline style={styles.header}>
@@ -110,7 +103,6 @@ function Panel({ title, onClose, tall, flipped, footer, children, testID }: Prop
 const useStyles = themed((colors) => ({
   scrim: { flex: 1, overflow: 'hidden', backgroundColor: colors.scrim },
   frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  flipped: { transform: [{ rotate: '180deg' }] },
   panel: {
     flexShrink: 1,
     width: '100%',

@@ -3,7 +3,7 @@ import {
   Platform,
   StyleSheet,
   Text as NativeText,
-  type TextProps,
+  type TextProps as NativeTextProps,
   type TextStyle,
 } from 'react-native';
 import { FONT } from './fonts';
@@ -43,7 +43,7 @@ export const TYPE = StyleSheet.create(
   ) as Record<Variant, TextStyle>,
 );
 
-interface Props extends TextProps {
+export interface TextProps extends NativeTextProps {
   variant?: Variant;
   tone?: Tone;
   centered?: boolean;
@@ -58,7 +58,7 @@ export function Text({
   level,
   style,
   ...props
-}: Props): ReactNode {
+}: TextProps): ReactNode {
   const colors = useColors();
   const heading = level && { role: 'heading' as const, 'aria-level': level };
   return (

@@ -70,7 +70,7 @@ export const FILLS = {
 export const TABLE = {
   ground: '#000000',
   lit: 'rgba(255, 255, 255, 0.2)',
-  shade: 'rgba(0, 0, 0, 0.22)',
+  shade: 'rgba(0, 0, 0, 0.16)',
   plate: 'rgba(0, 0, 0, 0.38)',
   defeated: '#1F0708',
   defeatedInk: '#FF4D45',

@@ -1,8 +1,9 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import Swords from 'lucide-react-native/icons/swords';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MatchRow } from '@/components/match-row';
+import { hasChanges } from '@/domain/table';
 import { useLive } from '@/services/live';
 import { useMatches } from '@/services/match-list';
 import { Button } from '@/ui/button';
@@ -12,26 +13,30 @@ import { Section } from '@/ui/section';
 import { Inline } from '@/ui/stack';
 import { BackupReminder } from './backup-reminder';
 import { EventCard } from './event-card';
+import { ResumeCard } from './resume-card';
 
 const RECENT_MATCHES = 5;
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const recent = useMatches({}, RECENT_MATCHES);
-  const isPlaying = useLive((state) => state.match !== null);
+  // Home lies under the table, where it must not redraw with every tap and tick.
+  const isFocused = useIsFocused();
+  const match = useLive((state) => (isFocused ? state.match : null));
+  const hasQuickGame = useLive((state) => isFocused && hasChanges(state.tables.quick));
 
   const footer = (
     <Inline wrap>
       <Button
         grow
         testID="quick-game"
-        label={t('home.quickGame')}
+        label={t(hasQuickGame ? 'home.resumeQuickGame' : 'home.quickGame')}
         onPress={() => router.navigate('/quick')}
       />
       <Button
         grow
         testID="new-match"
-        kind="primary"
+        kind={match ? 'secondary' : 'primary'}
         label={t('home.newMatch')}
         onPress={() => router.navigate('/new-match')}
       />
@@ -40,22 +45,16 @@ export function HomeScreen(): ReactNode {
 
   return (
     <Screen tab title={t('appName')} footer={footer}>
-      {isPlaying && (
-        <Button
-          testID="resume-match"
-          label={t('home.resume')}
-          onPress={() => router.navigate('/match')}
-        />
-      )}
+      {match && <ResumeCard match={match} />}
       <BackupReminder />
       <EventCard />
-      {recent?.length === 0 && (
+      {recent?.length === 0 && !match && (
         <EmptyState icon={Swords} title={t('home.welcomeTitle')} message={t('home.welcome')} />
       )}
       {!!recent?.length && (
         <Section title={t('home.recent')}>
-          {recent.map((match) => (
-            <MatchRow key={match.id} match={match} />
+          {recent.map((summary) => (
+            <MatchRow key={summary.id} match={summary} />
           ))}
         </Section>
       )}

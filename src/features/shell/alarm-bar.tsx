@@ -1,4 +1,4 @@
-import { usePathname } from 'expo-router';
+import { useGlobalSearchParams, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +18,8 @@ function Ringing({ tablePath }: { tablePath: string }): ReactNode {
   const { t } = useTranslation();
   const paddingTop = useSafeAreaInsets().top + SPACE.s;
   const backgroundColor = useFlash(true) ? TABLE.alarmFlash : TABLE.alarm;
-  if (usePathname() === tablePath) return null;
+  const isTableCovered = useGlobalSearchParams().view !== undefined;
+  if (usePathname() === tablePath && !isTableCovered) return null;
 
   return (
     <View

@@ -78,6 +78,7 @@ export const en = {
     matchTimerRunning: 'The timer of your match is running. Pause it first.',
     noResult: 'A match needs at least one game with a result.',
     inUse: 'That is used in your matches and cannot be deleted.',
+    countersFull: 'This panel has no room for another counter.',
     gone: 'That no longer exists.',
   },
   tabs: {
@@ -219,6 +220,7 @@ export const de: typeof en = {
     matchTimerRunning: 'Der Timer deines Matches läuft. Pausier ihn zuerst.',
     noResult: 'Ein Match braucht mindestens ein Spiel mit Ergebnis.',
     inUse: 'Das kommt in deinen Matches vor und lässt sich nicht löschen.',
+    countersFull: 'Auf diesem Feld ist kein Platz für einen weiteren Zähler.',
     gone: 'Das gibt es nicht mehr.',
   },
   tabs: {

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RoundClock } from '@/components/round-clock';
+import { ScoreLine } from '@/components/score-line';
+import type { LiveMatch } from '@/domain/match';
+import { useFormat } from '@/services/live';
+import { Button } from '@/ui/button';
+import { Section } from '@/ui/section';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+export function ResumeCard({ match }: { match: LiveMatch }): ReactNode {
+  const { t } = useTranslation();
+  const setting = [
+    useFormat(match.formatId)?.name,
+    match.round && t('terms.round', { round: match.round }),
+    t('terms.game', { number: match.game.number }),
+  ];
+
+  return (
+    <Section title={t('home.inProgress')} aside={<RoundClock kind="match" />}>
+      <Stack inset gap="s">
+        <Text variant="caption" tone="muted">
+          {setting.filter(Boolean).join(' · ')}
+        </Text>
+        <ScoreLine kind="match" />
+        <Button
+          testID="resume-match"
+          kind="primary"
+          icon={Play}
+          label={t('home.resume')}
+          onPress={() => router.navigate('/match')}
+        />
+      </Stack>
+    </Section>
+  );
+}

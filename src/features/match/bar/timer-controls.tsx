@@ -1,0 +1,115 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { RoundClock } from '@/components/round-clock';
+import { useCommand } from '@/components/use-command';
+import type { TableKind } from '@/domain/table';
+import { phaseOf } from '@/domain/timer';
+import { runningTimer, useLive } from '@/services/live';
+import { pauseTimer, startTimer } from '@/services/timer/commands';
+import { IconButton } from '@/ui/button';
+import { useFlash } from '@/ui/flash';
+import { Icon } from '@/ui/icon';
+import { Text } from '@/ui/text';
+import { RADIUS, SIZE, SPACE, TABLE, useColors } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+
+interface Props {
+  kind: TableKind;
+  onAdjust: () => void;
+}
+
+/** The round timer: amber from five minutes, red at time, and flashing while the alarm rings. */
+export function TimerControls({ kind, onAdjust }: Props): ReactNode {
+  const { t } = useTranslation();
+  const run = useCommand();
+  const colors = useColors();
+  const phase = useLive(({ timers }) => timers[kind] && phaseOf(timers[kind]));
+  const isRunning = useLive((state) => runningTimer(state)?.kind === kind);
+  const flash = useFlash(useLive((state) => state.ringing === kind));
+
+  const backgroundColor = {
+    normal: colors.surface,
+    warning: TABLE.warning,
+    overtime: flash ? TABLE.alarmFlash : TABLE.alarm,
+  }[phase ?? 'normal'];
+  const ink = phase === 'warning' ? 'onAccent' : 'onFill';
+  const invites = phase === 'normal' && !isRunning;
+
+  return (
+    <View testID="timer-bar" style={[styles.bar, { backgroundColor }]}>
+      <View style={styles.controls}>
+        <Touchable
+          testID="timer-adjust"
+          accessibilityHint={t('table.adjustTimer')}
+          style={styles.clocks}
+          onPress={onAdjust}
+        >
+          {phase ? (
+            <>
+              <View aria-hidden style={styles.copy}>
+                <RoundClock kind={kind} tone={ink} maxFontSizeMultiplier={1} style={styles.small} />
+              </View>
+              <RoundClock
+                kind={kind}
+                testID="timer"
+                tone={ink}
+                maxFontSizeMultiplier={1}
+                style={styles.large}
+              />
+            </>
+          ) : (
+            <>
+              <Icon glyph={TimerOff} size={18} tone="muted" />
+              <Text
+                variant="label"
+                tone="muted"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+                style={styles.untimed}
+              >
+                {t('table.untimed')}
+              </Text>
+            </>
+          )}
+        </Touchable>
+        <IconButton
+          testID="timer-toggle"
+          label={t(isRunning ? 'table.pauseTimer' : 'table.startTimer')}
+          icon={isRunning ? Pause : Play}
+          tone={invites ? 'onAccent' : ink}
+          style={[styles.toggle, invites && { backgroundColor: colors.accent }]}
+          onPress={() => run((services) => (isRunning ? pauseTimer : startTimer)(services, kind))}
+        />
+      </View>
+      {phase === 'overtime' && (
+        <Text role="alert" variant="micro" tone="onFill" centered style={styles.reminder}>
+          {t('timer.reminder')}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flex: 1, overflow: 'hidden', borderRadius: RADIUS.sheet },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  clocks: {
+    flex: 1,
+    height: SIZE.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.s,
+    paddingHorizontal: SPACE.m,
+    outlineOffset: -3,
+  },
+  copy: { transform: [{ rotate: '180deg' }] },
+  small: { fontSize: 20, lineHeight: 24 },
+  large: { flexGrow: 1, textAlign: 'right', fontSize: 38, lineHeight: 46 },
+  untimed: { flexShrink: 1 },
+  toggle: { width: SIZE.button, height: SIZE.button, outlineOffset: -3 },
+  reminder: { paddingHorizontal: SPACE.s, paddingBottom: SPACE.xs },
+});

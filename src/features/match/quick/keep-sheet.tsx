@@ -1,0 +1,84 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { useProblemText } from '@/components/form-field';
+import { FormatField } from '@/components/format-field';
+import { HeroField } from '@/components/hero-field';
+import { OpponentField } from '@/components/opponent-field';
+import { OutcomeField } from '@/components/outcome';
+import { useCommand } from '@/components/use-command';
+import { nameField, optionalField } from '@/domain/fields';
+import type { Outcome } from '@/domain/results';
+import { useLive } from '@/services/live';
+import { keepQuickGame } from '@/services/quick-game';
+import { Button } from '@/ui/button';
+import { Sheet } from '@/ui/sheet';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+const OPPONENT = optionalField(nameField());
+
+interface Props {
+  onClose: () => void;
+  onKept: (matchId: string) => void;
+}
+
+/** Asks for what a quick game lacks to be a match. The near seat is the player's own. */
+export function KeepSheet({ onClose, onKept }: Props): ReactNode {
+  const { t } = useTranslation();
+  const run = useCommand();
+  const problemText = useProblemText();
+  const [me, opp] = useLive((state) => state.tables.quick?.seats) ?? [];
+  const [myHeroId, setMyHero] = useState(me?.heroId ?? null);
+  const [oppHeroId, setOppHero] = useState(opp?.heroId ?? null);
+  const [typedName, setName] = useState(opp?.name ?? '');
+  const [formatId, setFormat] = useState('casual');
+  const [outcome, setOutcome] = useState<Outcome | null>(null);
+  const [wasAsked, setAsked] = useState(false);
+  const name = v.safeParse(OPPONENT, typedName);
+
+  async function keep(): Promise<void> {
+    setAsked(true);
+    if (!outcome || !name.success) return;
+    const game = { myHeroId, oppHeroId, oppName: name.output, formatId, outcome };
+    await run(async (services) => onKept(await keepQuickGame(services, game)));
+  }
+
+  const unknown = t('terms.unknownHero');
+  return (
+    <Sheet
+      title={t('quick.keep')}
+      onClose={onClose}
+      footer={
+        <Button testID="finish-match" kind="primary" label={t('common.save')} onPress={keep} />
+      }
+    >
+      <Stack inset gap="l">
+        <Text tone="muted">{t('quick.keepHint', { mine: me?.life, theirs: opp?.life })}</Text>
+        <OutcomeField
+          value={outcome}
+          onChange={setOutcome}
+          error={wasAsked && !outcome ? t('result.pickOutcome') : undefined}
+        />
+        <HeroField
+          testID="my-hero"
+          label={t('terms.myHero')}
+          side="me"
+          noneTitle={unknown}
+          heroId={myHeroId}
+          onChange={setMyHero}
+        />
+        <HeroField
+          testID="opp-hero"
+          label={t('terms.oppHero')}
+          side="opp"
+          noneTitle={unknown}
+          heroId={oppHeroId}
+          onChange={setOppHero}
+        />
+        <FormatField formatId={formatId} onChange={setFormat} />
+        <OpponentField value={typedName} onChange={setName} error={problemText(name.issues?.[0])} />
+      </Stack>
+    </Sheet>
+  );
+}

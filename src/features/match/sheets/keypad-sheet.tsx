@@ -1,0 +1,122 @@
+import Delete from 'lucide-react-native/icons/delete';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCommand } from '@/components/use-command';
+import { signed } from '@/domain/life';
+import { changeLife } from '@/services/life';
+import { Button, IconButton } from '@/ui/button';
+import { Sheet } from '@/ui/sheet';
+import { Inline, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { RADIUS, SIZE, themed } from '@/ui/theme';
+import { Touchable } from '@/ui/touchable';
+import { useLife } from '../panel/face';
+import { SeatField } from './seat-field';
+import type { TableSheetProps } from './sheet-props';
+
+const ROWS = ['123', '456', '789'];
+const MAX_DIGITS = 3;
+
+/** Enters any amount as one change. */
+export function KeypadSheet({ kind, onClose }: TableSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const run = useCommand();
+  const [seat, setSeat] = useState(0);
+  const [typed, setTyped] = useState('');
+  const life = useLife(kind, seat);
+  const amount = Number(typed);
+
+  async function apply(change: Parameters<typeof changeLife>[3]): Promise<void> {
+    if (await run((services) => changeLife(services, kind, seat, change))) onClose();
+  }
+
+  const key = (digit: string): ReactNode => (
+    <Touchable
+      key={digit}
+      testID={`key-${digit}`}
+      style={styles.key}
+      onPress={() => setTyped((text) => String(Number(text + digit)).slice(0, MAX_DIGITS))}
+    >
+      <Text variant="figure">{digit}</Text>
+    </Touchable>
+  );
+
+  const actions = (
+    <Inline wrap>
+      <Button
+        grow
+        testID="keypad-set"
+        label={t('keypad.set')}
+        disabled={typed === ''}
+        onPress={() => apply((now) => amount - now)}
+      />
+      <Button
+        grow
+        testID="keypad-gain"
+        label={t('keypad.gain')}
+        disabled={amount === 0}
+        onPress={() => apply(amount)}
+      />
+      <Button
+        grow
+        testID="keypad-lose"
+        kind="primary"
+        label={t('keypad.lose')}
+        disabled={amount === 0}
+        onPress={() => apply(-amount)}
+      />
+    </Inline>
+  );
+
+  return (
+    <Sheet title={t('table.keypad')} onClose={onClose} footer={actions}>
+      <Stack inset gap="s">
+        <SeatField kind={kind} value={seat} onChange={setSeat} />
+        <Inline>
+          <Stack grow>
+            <Text tone="muted">{t('terms.life', { life })}</Text>
+            {amount > 0 && (
+              <Text variant="caption" tone="muted">
+                {t('keypad.preview', {
+                  loss: signed(-amount),
+                  low: life - amount,
+                  gain: signed(amount),
+                  high: life + amount,
+                })}
+              </Text>
+            )}
+          </Stack>
+          <Text role="status" variant="display" tone={typed ? 'text' : 'muted'}>
+            {amount}
+          </Text>
+        </Inline>
+        {ROWS.map((digits) => (
+          <Inline key={digits}>{[...digits].map(key)}</Inline>
+        ))}
+        <Inline>
+          <Stack grow />
+          {key('0')}
+          <IconButton
+            label={t('keypad.erase')}
+            icon={Delete}
+            style={styles.erase}
+            onPress={() => setTyped((text) => text.slice(0, -1))}
+          />
+        </Inline>
+      </Stack>
+    </Sheet>
+  );
+}
+
+const useStyles = themed((colors) => ({
+  key: {
+    flex: 1,
+    minHeight: SIZE.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+  },
+  erase: { flex: 1, height: SIZE.button },
+}));

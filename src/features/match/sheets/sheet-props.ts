@@ -1,0 +1,6 @@
+import type { TableKind } from '@/domain/table';
+
+export interface TableSheetProps {
+  kind: TableKind;
+  onClose: () => void;
+}

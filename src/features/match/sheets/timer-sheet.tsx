@@ -1,0 +1,120 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import * as v from 'valibot';
+import { FormField } from '@/components/form-field';
+import { RoundClock } from '@/components/round-clock';
+import { useCommand } from '@/components/use-command';
+import { numberField, optionalField } from '@/domain/fields';
+import { signed } from '@/domain/life';
+import { RANGE } from '@/domain/limits';
+import { isUntouched, MINUTE_MS } from '@/domain/timer';
+import { useLive } from '@/services/live';
+import { extendTimer, playUntimed, resetTimer, setTimer } from '@/services/timer/commands';
+import { Button } from '@/ui/button';
+import { useConfirm } from '@/ui/confirm';
+import { Field } from '@/ui/field';
+import { Sheet } from '@/ui/sheet';
+import { Inline, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import type { TableSheetProps } from './sheet-props';
+
+const EXTENSIONS = [-1, 1, 3, 5];
+
+const HALL_CLOCK = v.object({
+  minutes: numberField({ ...RANGE.minutes, min: 0 }),
+  seconds: optionalField(numberField({ min: 0, max: 59 })),
+});
+
+export function TimerSheet({ kind, onClose }: TableSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const run = useCommand();
+  const confirm = useConfirm();
+  const isTimed = useLive(({ timers }) => timers[kind] !== null);
+  const isInUse = useLive(({ timers }) => timers[kind] !== null && !isUntouched(timers[kind]));
+  const { control, handleSubmit } = useForm({
+    resolver: valibotResolver(HALL_CLOCK),
+    defaultValues: { minutes: '', seconds: '' },
+  });
+
+  const setToHallClock = handleSubmit(async ({ minutes, seconds }) => {
+    const remainingMs = minutes * MINUTE_MS + (seconds ?? 0) * 1000;
+    if (await run((services) => setTimer(services, kind, remainingMs))) onClose();
+  });
+
+  async function startOver(command: typeof resetTimer, action: string): Promise<void> {
+    const question = { title: action, message: t('timerSheet.forget'), action };
+    if (isInUse && !(await confirm(question))) return;
+    if (await run((services) => command(services, kind))) onClose();
+  }
+
+  const footer = (
+    <Inline wrap>
+      {isTimed && (
+        <Button
+          grow
+          testID="timer-untimed"
+          label={t('timerSheet.untimed')}
+          onPress={() => startOver(playUntimed, t('timerSheet.untimed'))}
+        />
+      )}
+      <Button
+        grow
+        testID="timer-reset"
+        label={t(isTimed ? 'timerSheet.reset' : 'timerSheet.use')}
+        onPress={() => startOver(resetTimer, t('timerSheet.reset'))}
+      />
+    </Inline>
+  );
+
+  return (
+    <Sheet title={t('table.timer')} onClose={onClose} footer={footer}>
+      <Stack inset gap="l">
+        {isTimed ? (
+          <>
+            <RoundClock kind={kind} variant="display" centered />
+            <Field label={t('timerSheet.extend')}>
+              <Inline wrap>
+                {EXTENSIONS.map((minutes) => (
+                  <Button
+                    key={minutes}
+                    grow
+                    testID={`timer-extend-${minutes}`}
+                    label={signed(minutes)}
+                    aria-label={t('terms.minutes', { minutes: signed(minutes) })}
+                    onPress={() =>
+                      void run((services) => extendTimer(services, kind, minutes * MINUTE_MS))
+                    }
+                  />
+                ))}
+              </Inline>
+            </Field>
+          </>
+        ) : (
+          <Text tone="muted">{t('timerSheet.isUntimed')}</Text>
+        )}
+        <Inline style={{ alignItems: 'flex-start' }}>
+          {(['minutes', 'seconds'] as const).map((name) => (
+            <Stack key={name} grow>
+              <FormField
+                control={control}
+                name={name}
+                testID={`timer-${name}`}
+                label={t(`timerSheet.${name}`)}
+                inputMode="numeric"
+                onSubmitEditing={() => setToHallClock()}
+              />
+            </Stack>
+          ))}
+        </Inline>
+        <Button
+          testID="timer-set"
+          kind="primary"
+          label={t('timerSheet.set')}
+          onPress={setToHallClock}
+        />
+      </Stack>
+    </Sheet>
+  );
+}
