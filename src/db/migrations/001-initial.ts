@@ -15,10 +15,10 @@ const COUNTS = Object.entries(TALLIES).flatMap(([tally, condition]) =>
 
 const COUNT_COLUMNS = COUNTS.map(({ column }) => column);
 
-function recount(matchId: string): string {
+function recount(matchIds: string): string {
   return `UPDATE matches SET (${COUNT_COLUMNS}) = (
-    SELECT ${COUNTS.map(({ count }) => count)} FROM games WHERE matchId = ${matchId}
-  ) WHERE id = ${matchId};`;
+    SELECT ${COUNTS.map(({ count }) => count)} FROM games WHERE matchId = matches.id
+  ) WHERE id IN (${matchIds});`;
 }
 
 export const initial = `
@@ -99,7 +99,7 @@ CREATE INDEX gameNotes ON games (matchId, note) WHERE note <> '';
 CREATE TRIGGER countAddedGame AFTER INSERT ON games WHEN NEW.outcome IS NOT NULL
 BEGIN ${recount('NEW.matchId')} END;
 CREATE TRIGGER countChangedGame AFTER UPDATE OF matchId, outcome, firstPlayer, endLifeMe ON games
-BEGIN ${recount('OLD.matchId')} ${recount('NEW.matchId')} END;
+BEGIN ${recount('OLD.matchId, NEW.matchId')} END;
 CREATE TRIGGER countRemovedGame AFTER DELETE ON games WHEN OLD.outcome IS NOT NULL
 BEGIN ${recount('OLD.matchId')} END;
 
