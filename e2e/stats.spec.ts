@@ -1,0 +1,85 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { writeSeason } from '../scripts/season';
+import { importBackup } from './support/backup';
+import { finishMatch, pickHero, startMatch } from './support/play';
+import { expect, shown, tap, test } from './support/test';
+
+async function openSeason(page: Page) {
+  const file = test.info().outputPath('season.json');
+  writeSeason(file, { matches: 150, seed: 1, lastDay: '2026-10-03' });
+  await page.goto('/');
+  await importBackup(page, file);
+  await page.goto('/stats');
+  await expect(shown(page, 'went-to-time')).toBeVisible();
+}
+
+test('two wins and a loss with one hero are 66.7% when filtered by that hero', async ({ page }) => {
+  const played = [
+    ['dorinthea', 'win'],
+    ['dorinthea', 'loss'],
+    ['dorinthea', 'win'],
+    ['kano', 'loss'],
+  ] as const;
+  for (const [mine, outcome] of played) {
+    await page.goto('/');
+    await startMatch(page, { mine });
+    await finishMatch(page, outcome);
+  }
+
+  await page.goto('/stats');
+  await expect(shown(page, 'win-rate')).toHaveText('50.0%');
+  await tap(page, 'filter-myHero');
+  await pickHero(page, 'dorinthea');
+  await expect(shown(page, 'win-rate')).toHaveText('66.7%');
+  await expect(shown(page, 'record')).toHaveText('2-1-0');
+
+  await tap(page, 'tab-history');
+  await expect(shown(page, 'match-row')).toHaveCount(3);
+  await tap(page, 'remove-myHeroId', 'tab-stats');
+  await expect(shown(page, 'record')).toHaveText('2-2-0');
+
+  await tap(page, 'matchup-guide');
+  await expect(page).toHaveURL(/guide-edit\?myHeroId=kano&oppHeroId=katsu/);
+});
+
+test('a row opens its matches, and coming back finds the same place', async ({ page }) => {
+  await openSeason(page);
+  const record = await shown(page, 'record').innerText();
+  const row = shown(page, 'by-format').getByTestId('rate-row').first();
+
+  await row.tap();
+  await expect(page).toHaveURL(/history/);
+  await expect(shown(page, 'remove-formatId')).toBeVisible();
+  await expect(shown(page, 'match-row').first()).toBeVisible();
+
+  await tap(page, 'tab-stats');
+  await expect(shown(page, 'remove-formatId')).toBeHidden();
+  await expect(row).toBeInViewport();
+  await expect(shown(page, 'record')).toHaveText(record);
+});
+
+test('a range that ends before it starts is refused, and can be put right', async ({ page }) => {
+  await openSeason(page);
+  const record = await shown(page, 'record').innerText();
+
+  await tap(page, 'filter-dates');
+  await shown(page, 'filter-from').fill('2026-09-01');
+  await shown(page, 'filter-to').fill('2026-08-31');
+  await tap(page, 'apply-dates');
+  await expect(page.getByText('The last day cannot be before the first.')).toBeVisible();
+
+  await shown(page, 'filter-to').fill('2026-09-30');
+  await tap(page, 'apply-dates');
+  await expect(shown(page, 'record')).not.toHaveText(record);
+  await tap(page, 'remove-from', 'remove-to');
+  await expect(shown(page, 'record')).toHaveText(record);
+});
+
+test('passes axe in both themes', async ({ page }) => {
+  await openSeason(page);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+  }
+});
