@@ -72,7 +72,7 @@ test('a range that ends before it starts is refused, and can be put right', asyn
   await shown(page, 'filter-to').fill('2026-09-30');
   await tap(page, 'apply-dates');
   await expect(shown(page, 'record')).not.toHaveText(record);
-  await tap(page, 'remove-from', 'remove-to');
+  await tap(page, 'remove-dates');
   await expect(shown(page, 'record')).toHaveText(record);
 });
 

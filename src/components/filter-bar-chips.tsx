@@ -1,12 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { startOfDay } from '@/domain/days';
-import type { MatchFilter } from '@/domain/filter';
+import { dayOf, startOfDay } from '@/domain/days';
+import { periodOf, type DayRange, type MatchFilter } from '@/domain/filter';
 import { useFormats } from '@/i18n/formats';
 import { useEvents } from '@/services/events';
 import { useFilter } from '@/services/filter';
 import { useFormat, useHero } from '@/services/live';
+import { useServices } from '@/services/services';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { Inline } from '@/ui/stack';
@@ -17,18 +18,15 @@ type Condition = keyof MatchFilter;
 /** The text of each condition that is set. One whose subject was deleted still has a text. */
 function useConditionTexts(filter: MatchFilter): [Condition, string][] {
   const { t } = useTranslation();
-  const formats = useFormats();
   const heroText = useHeroText();
   const mine = useHero(filter.myHeroId);
   const theirs = useHero(filter.oppHeroId);
   const format = useFormat(filter.formatId);
 
   const { myHeroId, oppHeroId, oppClass, oppName, formatId, inEvent, firstPlayer } = filter;
-  const { lifeLog, wentToTime, from, to, search } = filter;
+  const { lifeLog, wentToTime, search } = filter;
   const versus = (name: string): string => t('terms.versus', { name });
   const absent = (id: string | null): string => t(id ? 'filter.deletedHero' : 'terms.unknownHero');
-  const date = (day: string): string => formats.date(startOfDay(day));
-  const isOneDay = from === to;
 
   const texts: [Condition, string | false | undefined][] = [
     ['myHeroId', myHeroId !== undefined && (mine?.name ?? absent(myHeroId))],
@@ -40,29 +38,40 @@ function useConditionTexts(filter: MatchFilter): [Condition, string][] {
     ['firstPlayer', firstPlayer && t(`filter.firstPlayer.${firstPlayer}`)],
     ['lifeLog', lifeLog && t(`filter.lifeLog.${lifeLog}`)],
     ['wentToTime', wentToTime && t('filter.wentToTime')],
-    ['from', from && (isOneDay ? date(from) : t('filter.since', { date: date(from) }))],
-    ['to', to && !isOneDay && t('filter.until', { date: date(to) })],
     ['search', search && t('filter.search', { search })],
   ];
   return texts.filter((entry): entry is [Condition, string] => !!entry[1]);
 }
 
-function ConditionChip({ condition, label }: { condition: Condition; label: string }): ReactNode {
+function ConditionChip({ name, label }: { name: Condition | 'dates'; label: string }): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useFilter();
-  const isOneDay = condition === 'from' && filter.from === filter.to;
+  const removed = name === 'dates' ? { from: undefined, to: undefined } : { [name]: undefined };
   return (
     <Chip
       active
-      testID={`remove-${condition}`}
+      testID={`remove-${name}`}
       label={label}
       aria-label={t('filter.remove', { label })}
       icon={X}
-      onPress={() =>
-        setFilter({ ...filter, [condition]: undefined, ...(isOneDay && { to: undefined }) })
-      }
+      onPress={() => setFilter({ ...filter, ...removed })}
     />
   );
+}
+
+function DatesChip({ range }: { range: DayRange }): ReactNode {
+  const { t } = useTranslation();
+  const formats = useFormats();
+  const period = periodOf(range, dayOf(useServices().device.clock.now()));
+  const [from, to] = [range.from, range.to].map((day) => day && formats.date(startOfDay(day)));
+
+  function label(): string {
+    if (period) return t(`filter.periods.${period}`);
+    if (!from) return t('filter.until', { date: to });
+    if (!to) return t('filter.since', { date: from });
+    return from === to ? from : `${from} – ${to}`;
+  }
+  return <ConditionChip name="dates" label={label()} />;
 }
 
 function EventChip({ id }: { id: string }): ReactNode {
@@ -70,7 +79,7 @@ function EventChip({ id }: { id: string }): ReactNode {
   const events = useEvents();
   const name = events?.find((event) => event.id === id)?.name;
   const label = name ?? t(events ? 'filter.deletedEvent' : 'terms.event');
-  return <ConditionChip condition="eventId" label={label} />;
+  return <ConditionChip name="eventId" label={label} />;
 }
 
 /** They wrap, so that no condition narrows the figures from out of sight. */
@@ -78,14 +87,16 @@ export function FilterChips(): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useFilter();
   const texts = useConditionTexts(filter);
-  const count = texts.length + (filter.eventId ? 1 : 0);
+  const hasDates = !!(filter.from ?? filter.to);
+  const count = texts.length + Number(!!filter.eventId) + Number(hasDates);
 
   return (
     <Inline wrap inset gap="xs">
       {filter.eventId ? <EventChip id={filter.eventId} /> : null}
       {texts.map(([condition, label]) => (
-        <ConditionChip key={condition} condition={condition} label={label} />
+        <ConditionChip key={condition} name={condition} label={label} />
       ))}
+      {hasDates && <DatesChip range={filter} />}
       {count > 1 && (
         <Button
           kind="quiet"

@@ -193,7 +193,11 @@ describe('on random histories', () => {
       .sort((a, b) => (order(a) < order(b) ? 1 : -1));
     const contested = matches.filter((m) => finished(m).length > 0);
     const games = matches
-      .flatMap((m) => finished(m).reverse().map((g) => ({ ...g, match: m })))
+      .flatMap((m) =>
+        finished(m)
+          .reverse()
+          .map((g) => ({ ...g, match: m })),
+      )
       .filter((g) => !filter.firstPlayer || g.firstPlayer === filter.firstPlayer);
 
     const listed = await listMatches(db, filter);
@@ -250,7 +254,8 @@ describe('on random histories', () => {
         const record = matchRecord((await readStanding(db, 'armory')).rounds);
         expect(record).toEqual(count(history.filter((m) => m.eventId === 'armory').map(verdict)));
         const stats = await readOverview(db, { eventId: 'armory' });
-        if (stats) expect({ ...stats.matches, wins: stats.matches.wins + stats.byes }).toEqual(record);
+        if (stats)
+          expect({ ...stats.matches, wins: stats.matches.wins + stats.byes }).toEqual(record);
       },
     );
     await fc.assert(property, { numRuns: 40 });
@@ -292,15 +297,27 @@ test.each([
 test('life and length come from the games with a log, and no query reads that log', async () => {
   const services = await openTestServices();
   const { db, device } = services;
-  await playMatch(services, { changes: [[0, -8], [1, -23]] });
-  await playMatch(services, { changes: [[0, -15], [1, -20]] });
+  await playMatch(services, {
+    changes: [
+      [0, -8],
+      [1, -23],
+    ],
+  });
+  await playMatch(services, {
+    changes: [
+      [0, -15],
+      [1, -20],
+    ],
+  });
   await playMatch(services);
 
   // Any statement that names the table now fails, also through a view.
   device.sqlite.raw.exec('DROP TABLE lifeEvents');
 
   expect(played((await readOverview(db, {})).games)).toBe(3);
-  expect((await readDetails(db, { lifeLog: 'any' })).pace).toEqual((await readDetails(db, {})).pace);
+  expect((await readDetails(db, { lifeLog: 'any' })).pace).toEqual(
+    (await readDetails(db, {})).pace,
+  );
   expect((await readDetails(db, {})).pace).toEqual({
     lifeLeft: { win: { games: 2, me: 8.5, opp: 0 }, loss: { games: 0, me: null, opp: null } },
     length: { games: 2, averageMs: MINUTE },

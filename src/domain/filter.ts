@@ -44,3 +44,11 @@ export function periodRange(period: Period, today: Day): DayRange {
   const year = today.slice(0, 4);
   return { from: `${year}-01-01`, to: `${year}-12-31` };
 }
+
+/** The period that has exactly those days, if there is one. */
+export function periodOf({ from, to }: DayRange, today: Day): Period | undefined {
+  return PERIODS.find((period) => {
+    const range = periodRange(period, today);
+    return range.from === from && range.to === to;
+  });
+}

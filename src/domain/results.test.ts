@@ -36,8 +36,14 @@ test('the ends of an interval are the rates from which the record lies 1.96 devi
 });
 
 test('an unbeaten or winless record still has a wide interval', () => {
-  expect(winInterval(record(2, 0))).toEqual({ low: expect.closeTo(34.24), high: expect.closeTo(100) });
-  expect(winInterval(record(0, 3))).toEqual({ low: expect.closeTo(0), high: expect.closeTo(56.15) });
+  expect(winInterval(record(2, 0))).toEqual({
+    low: expect.closeTo(34.24),
+    high: expect.closeTo(100),
+  });
+  expect(winInterval(record(0, 3))).toEqual({
+    low: expect.closeTo(0),
+    high: expect.closeTo(56.15),
+  });
 });
 
 test('14-4 is a better matchup than 2-0, and 4-14 a worse one than 0-2', () => {
@@ -54,5 +60,12 @@ test('14-4 is a better matchup than 2-0, and 4-14 a worse one than 0-2', () => {
 
   expect(names(standoutMatchups(matchups, 'best'))).toEqual(['good', 'lucky']);
   expect(names(standoutMatchups(matchups, 'worst'))).toEqual(['bad', 'unlucky']);
-  expect(names(ranked(matchups, 'rate'))).toEqual([null, 'lucky', 'good', 'even', 'bad', 'unlucky']);
+  expect(names(ranked(matchups, 'rate'))).toEqual([
+    null,
+    'lucky',
+    'good',
+    'even',
+    'bad',
+    'unlucky',
+  ]);
 });

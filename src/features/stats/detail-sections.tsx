@@ -33,6 +33,7 @@ const Sections = memo(function Sections(props: {
 
   return (
     <>
+      <Hint text={t('stats.legend')} />
       <StandoutMatchups end="worst" matchups={matchups} drillDown={drillDown} />
       <StandoutMatchups end="best" matchups={matchups} drillDown={drillDown} />
       <MatchupGrid matchups={matchups} drillDown={drillDown} />
@@ -55,7 +56,6 @@ const Sections = memo(function Sections(props: {
       />
       <Breakdown versus by="setting" groups={grouping.setting(details)} drillDown={drillDown} />
       <PaceSection pace={details.pace} drillDown={drillDown} />
-      <Hint text={t('stats.legend')} />
     </>
   );
 });

@@ -144,7 +144,7 @@ function Pager({ page, lastPage, onChange }: PagerProps): ReactNode {
 /** Deepens with the lead and with the sample, so that 2-0 stays paler than 14-4. */
 function tintOf(games: Tally): number {
   const lead = Math.abs(games.wins - games.losses) / (played(games) + 10);
-  return Math.min(DEEPEST_TINT, 0.08 + lead);
+  return Math.min(DEEPEST_TINT, 0.14 + lead);
 }
 
 interface CellProps {

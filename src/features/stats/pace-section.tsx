@@ -82,7 +82,7 @@ function Tile({ title, figures, sample, onPress, testID }: TileProps): ReactNode
       <Text variant="label">{title}</Text>
       <Inline wrap gap="l" style={styles.figures}>
         {figures.map(({ value, label }) => (
-          <View key={label}>
+          <View key={label} style={styles.figure}>
             <Text variant="title">{value}</Text>
             <Text variant="micro" tone="muted">
               {label}
@@ -119,4 +119,5 @@ const useStyles = themed((colors) => ({
     backgroundColor: colors.surface,
   },
   figures: { rowGap: 0 },
+  figure: { minWidth: 56 },
 }));

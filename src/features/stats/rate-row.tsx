@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { fullRecordText, played, winInterval, winRate, type Tally } from '@/domain/results';
-import { useRowStyles } from '@/ui/row';
+import { Row, useRowStyles } from '@/ui/row';
 import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { SIZE, SPACE, themed, useColors, type Tone } from '@/ui/theme';
@@ -28,14 +28,14 @@ export function RateRow({ title, detail, leading, games, action, onPress }: Prop
   const { row } = useRowStyles();
   const styles = useStyles();
   const text = useRateText();
-  const hasGames = played(games) > 0;
+  const rate = <Text variant="figure">{text.rate(games)}</Text>;
+  if (played(games) === 0) return <Row title={title} detail={text.sample(games)} trailing={rate} />;
 
   return (
     <View style={[row, styles.row]}>
       <Touchable
         testID="rate-row"
         aria-label={text.spoken(detail ? `${title}, ${detail}` : title, games)}
-        disabled={!hasGames}
         style={styles.body}
         onPress={onPress}
       >
@@ -51,18 +51,16 @@ export function RateRow({ title, detail, leading, games, action, onPress }: Prop
               </Text>
             ) : null}
           </Stack>
-          <Text variant="figure">{text.rate(games)}</Text>
+          {rate}
         </Inline>
-        {hasGames && <RateBar games={games} />}
+        <RateBar games={games} />
         <Inline wrap style={styles.counts}>
           <Text variant="caption" tone="muted">
             {`${fullRecordText(games)} · ${text.sample(games)}`}
           </Text>
-          {hasGames && (
-            <Text variant="caption" tone="muted">
-              {text.range(games)}
-            </Text>
-          )}
+          <Text variant="caption" tone="muted">
+            {text.range(games)}
+          </Text>
         </Inline>
       </Touchable>
       {action}

@@ -33,7 +33,6 @@ export function useRateText(): RateText {
       interval: (games) => t('stats.interval', { range: text.range(games) }),
       spokenRecord: ({ wins, losses, draws }) => t('stats.spokenRecord', { wins, losses, draws }),
       spoken(subject, games) {
-        if (played(games) === 0) return `${subject}: ${text.sample(games)}`;
         const figures = [text.rate, text.sample, text.spokenRecord, text.interval];
         return `${subject}: ${figures.map((figure) => figure(games)).join('; ')}`;
       },

@@ -62,7 +62,7 @@ export const Scoreboard = memo(function Scoreboard({ overview, drillDown }: Prop
             {text.interval(games)}
           </Text>
           <Text variant="caption" tone="muted">
-            {[t('stats.recordOrder'), byeCount].filter(Boolean).join(', ')}
+            {[t('stats.recordOrder'), byeCount].filter(Boolean).join(' · ')}
           </Text>
         </Inline>
       </Touchable>

@@ -28,11 +28,12 @@ export function StandoutMatchups(props: Props & { matchups: Matchup[] }): ReactN
   const { end, matchups, drillDown } = props;
   const { t } = useTranslation();
   const rows = standoutMatchups(matchups, end);
+  if (rows.length === 0) return null;
 
   return (
     <View testID={`${end}-matchups`}>
       <Section title={t(`stats.${end}.title`)}>
-        <Hint text={t(rows.length > 0 ? `stats.${end}.hint` : `stats.${end}.none`)} />
+        <Hint text={t(`stats.${end}.hint`)} />
         <FirstRows
           rows={rows}
           first={FIRST_ROWS}

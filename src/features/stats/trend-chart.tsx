@@ -4,7 +4,7 @@ import { clamp } from '@/domain/limits';
 import { played, winInterval, winRate } from '@/domain/results';
 import type { Span, Trend } from '@/domain/trend';
 import { FONT } from '@/ui/fonts';
-import { useColors } from '@/ui/theme';
+import { SPACE, useColors } from '@/ui/theme';
 import { useRateText } from './rate-text';
 import { useContentWidth } from './use-content-width';
 
@@ -13,8 +13,8 @@ const AXIS_WIDTH = 28;
 const PLOT = { top: 22, bottom: 150 };
 const COLUMNS = { bottom: 184, height: 24, widest: 28 };
 const GRID_RATES = [0, 25, 50, 75, 100];
-/** Half the width of the longest label, for keeping labels apart and inside the chart. */
-const REACH = { rate: 22, date: 42 };
+/** Half the width of a label, for keeping labels apart and inside the chart. */
+const REACH = { rate: 22, dateLetter: 3.4 };
 
 interface Props {
   points: Trend['points'];
@@ -55,7 +55,10 @@ export function TrendChart({ points, labelOf }: Props): ReactNode {
   }));
   const inside = (reach: number): typeof marks =>
     marks.map((mark) => ({ ...mark, x: clamp(mark.x, { min: reach, max: width - reach }) }));
-  const rateLabels = spacedOut(inside(REACH.rate), REACH.rate);
+  const roomy = spacedOut(inside(REACH.rate), REACH.rate);
+  const dateReach = REACH.dateLetter * Math.max(...points.map((point) => labelOf(point).length));
+  const dateLabels = spacedOut(inside(dateReach), dateReach + SPACE.xs);
+  const rateLabels = roomy.length === marks.length ? roomy : roomy.slice(-1);
   const small = { fontFamily: FONT.strong, fontSize: 12, fill: colors.muted };
 
   return (
@@ -104,22 +107,20 @@ export function TrendChart({ points, labelOf }: Props): ReactNode {
       {marks.map(({ point, x, y, half }) => (
         <Circle key={point.start} cx={x} cy={y} r={Math.min(4, half)} fill={colors.accentInk} />
       ))}
-      {(rateLabels.length === marks.length ? rateLabels : rateLabels.slice(-1)).map(
-        ({ point, x, y }) => (
-          <SvgText
-            key={point.start}
-            x={x}
-            y={y - 9}
-            textAnchor="middle"
-            fontFamily={FONT.condensed}
-            fontSize={15}
-            fill={colors.text}
-          >
-            {text.rate(point)}
-          </SvgText>
-        ),
-      )}
-      {spacedOut(inside(REACH.date), REACH.date).map(({ point, x }) => (
+      {rateLabels.map(({ point, x, y }) => (
+        <SvgText
+          key={point.start}
+          x={x}
+          y={y - 9}
+          textAnchor="middle"
+          fontFamily={FONT.condensed}
+          fontSize={15}
+          fill={colors.text}
+        >
+          {text.rate(point)}
+        </SvgText>
+      ))}
+      {dateLabels.map(({ point, x }) => (
         <SvgText key={point.start} {...small} x={x} y={HEIGHT - 5} textAnchor="middle">
           {labelOf(point)}
         </SvgText>
