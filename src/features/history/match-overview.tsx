@@ -78,8 +78,7 @@ function EventLink({ event }: { event: Standing }): ReactNode {
       title={event.name}
       leading={<Icon glyph={Trophy} size={20} tone="muted" />}
       trailing={<Text variant="figure">{record}</Text>}
-      // Coming from the event, this goes back to it and does not stack a second copy.
-      onPress={() => router.dismissTo({ pathname: '/event', params: { id: event.id } })}
+      onPress={() => router.navigate({ pathname: '/event', params: { id: event.id } })}
     />
   );
 }

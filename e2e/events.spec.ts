@@ -1,0 +1,62 @@
+import { finishMatch, pickHero, startMatch } from './support/play';
+import { createEvent, expectRows, logResult } from './support/record';
+import { expect, shown, tap, test } from './support/test';
+
+test.beforeEach(({ page }) => page.goto('/'));
+
+test('acceptance 12: an event shows its two matches and their record', async ({ page }) => {
+  await createEvent(page, 'Friday Armory');
+  await tap(page, 'next-round');
+  await pickHero(page, 'dorinthea');
+  await pickHero(page, 'katsu');
+  await tap(page, 'setup-start');
+  await finishMatch(page, 'win');
+
+  await tap(page, 'next-round');
+  await pickHero(page, 'kano');
+  await tap(page, 'setup-start');
+  await finishMatch(page, 'loss');
+
+  await tap(page, 'match-event');
+  await expect(shown(page, 'event-record')).toHaveText('1-1');
+  await expectRows(page, 'match-row', [
+    /Katsu Dorinthea Round 1.* W$/,
+    /Kano Dorinthea Round 2.* L$/,
+  ]);
+});
+
+test('a played match is moved into an event, and outlives it', async ({ page }) => {
+  await startMatch(page);
+  await finishMatch(page);
+  await tap(page, 'back');
+  await createEvent(page, 'Skirmish');
+  await logResult(page, { outcome: 'draw' });
+  await tap(page, 'back', 'back');
+
+  await shown(page, 'match-row').filter({ hasText: 'Katsu' }).tap();
+  await tap(page, 'edit-match', 'event-field');
+  await page.getByRole('radio', { name: /Skirmish/ }).tap();
+  await expect(shown(page, 'match-round')).toHaveValue('2');
+  await tap(page, 'save-match', 'match-event');
+  await expect(shown(page, 'event-record')).toHaveText('1-0-1');
+
+  await tap(page, 'delete-event', 'confirm');
+  await expect(shown(page, 'match-outcome')).toHaveText('Win');
+  await expect(shown(page, 'match-event')).toHaveCount(0);
+});
+
+test('double taps make one event, one bye and one result', async ({ page }) => {
+  const pressTwice = (testID: string) =>
+    shown(page, testID).evaluate((button: HTMLElement) => [button.click(), button.click()]);
+
+  await tap(page, 'all-events', 'new-event');
+  await shown(page, 'event-name').fill('Armory');
+  await pressTwice('save-event');
+  await tap(page, 'add-bye');
+  await pressTwice('confirm');
+  await tap(page, 'log-result', 'outcome-loss');
+  await pressTwice('save-match');
+  await tap(page, 'close-event', 'confirm', 'back');
+
+  await expectRows(page, 'event-row', [/^Armory .* 1-1$/]);
+});

@@ -1,0 +1,61 @@
+import { screen } from '@testing-library/react-native';
+import { startMatch } from '@/services/match';
+import { openEvent } from '@/testing/entries';
+import { fakeDevice } from '@/testing/fake-device';
+import { openTestServices, playMatch, SETUP } from '@/testing/play';
+import { press, renderApp, type } from '@/testing/render-app';
+
+test('an event is created from Home, needs a name, and takes a bye in two taps', async () => {
+  await renderApp('/');
+  await press('all-events');
+  await press('new-event');
+  await press('save-event');
+  expect(screen.getByText('Fill this in.')).toBeOnTheScreen();
+
+  await type('event-name', ' Friday  Armory ');
+  await press('save-event');
+  await press('add-bye');
+  await press('confirm');
+  expect(screen.getByTestId('event-record')).toHaveTextContent('1-0');
+  expect(screen.getByTestId('match-row')).toHaveTextContent(/Bye.*Round 1/);
+
+  await press('back');
+  expect(screen.getByTestId('event-row')).toHaveTextContent(/^Friday Armory.*1-0$/);
+});
+
+test('an event is renamed, closed, reopened and deleted', async () => {
+  const phone = fakeDevice();
+  const services = await openTestServices(phone);
+  const eventId = await openEvent(services);
+  await playMatch(services, { eventId, round: 1, outcomes: ['draw'] });
+  await renderApp('/', fakeDevice(phone));
+  expect(screen.getByTestId('event-record')).toHaveTextContent('0-0-1');
+
+  await press('open-event');
+  await press('edit-event');
+  await type('event-name', 'Skirmish');
+  await press('save-event');
+  expect(screen.getByRole('heading', { name: 'Skirmish' })).toBeOnTheScreen();
+
+  await press('close-event');
+  await press('confirm');
+  expect(screen.queryByTestId('next-round')).toBeNull();
+  await press('reopen-event');
+  expect(screen.getByTestId('next-round')).toBeOnTheScreen();
+
+  await press('delete-event');
+  await press('confirm');
+  expect(screen.queryByTestId('event-record')).toBeNull();
+  expect(screen.getByTestId('match-row')).toHaveTextContent(/Katsu/);
+});
+
+test('while one of its rounds is on the table, an event offers Resume in place of the next', async () => {
+  const phone = fakeDevice();
+  const services = await openTestServices(phone);
+  const eventId = await openEvent(services);
+  await startMatch(services, { ...SETUP, eventId, round: 1 });
+  await renderApp(`/event?id=${eventId}`, fakeDevice(phone));
+
+  expect(screen.getByTestId('resume-match')).toBeOnTheScreen();
+  expect(screen.queryByTestId('next-round')).toBeNull();
+});
