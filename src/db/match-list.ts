@@ -1,7 +1,6 @@
-import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import type { MatchFilter } from '@/domain/filter';
 import type { MatchSummary } from '@/domain/match';
-import type { Outcome } from '@/domain/results';
 import { matching } from './filter';
 import type { Db } from './schema';
 
@@ -12,10 +11,6 @@ export interface Page {
 }
 
 type Condition = ReturnType<typeof matching>;
-
-function gamesEndingIn(outcome: Outcome): RawBuilder<number> {
-  return sql`(select count(*) from games where matchId = matches.id and outcome = ${outcome})`;
-}
 
 async function summaries(db: Db, condition: Condition, limit = -1): Promise<MatchSummary[]> {
   const rows = await db
@@ -31,9 +26,9 @@ async function summaries(db: Db, condition: Condition, limit = -1): Promise<Matc
       'bye',
       'startedAt',
       eb.selectFrom('events').select('name').whereRef('events.id', '=', 'eventId').as('eventName'),
-      gamesEndingIn('win').as('wins'),
-      gamesEndingIn('loss').as('losses'),
-      gamesEndingIn('draw').as('draws'),
+      'gamesWon as wins',
+      'gamesLost as losses',
+      'gamesDrawn as draws',
     ])
     .where(condition)
     .orderBy('startedAt', 'desc')
