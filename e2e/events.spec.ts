@@ -20,8 +20,8 @@ test('acceptance 12: an event shows its two matches and their record', async ({ 
   await tap(page, 'match-event');
   await expect(shown(page, 'event-record')).toHaveText('1-1');
   await expectRows(page, 'match-row', [
-    /Katsu Dorinthea Round 1.* W$/,
-    /Kano Dorinthea Round 2.* L$/,
+    /Katsu with Dorinthea Round 1.* W$/,
+    /Kano with Dorinthea Round 2.* L$/,
   ]);
 });
 

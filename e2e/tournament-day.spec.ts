@@ -97,11 +97,11 @@ test('a whole tournament day ends with the right record', async ({ phone }) => {
   await expect(shown(page, 'event').getByTestId('event-record')).toHaveText('4-2-1');
   await expectRows(page, 'match-row', [
     /^Bye Round 1.* W$/,
-    /Katsu Dorinthea Round 2.* W$/,
-    /Kano Dorinthea Round 3.* D$/,
-    /Rhinar Dorinthea Round 4.* L$/,
-    /Bravo Dorinthea Round 5.* W$/,
-    /Azalea Dorinthea Round 6.* W$/,
-    /Dash Dorinthea Round 7.* L$/,
+    /Katsu with Dorinthea Round 2.* W$/,
+    /Kano with Dorinthea Round 3.* D$/,
+    /Rhinar with Dorinthea Round 4.* L$/,
+    /Bravo with Dorinthea Round 5.* W$/,
+    /Azalea with Dorinthea Round 6.* W$/,
+    /Dash with Dorinthea Round 7.* L$/,
   ]);
 });

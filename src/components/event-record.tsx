@@ -6,7 +6,6 @@ import type { MatchSummary } from '@/domain/match';
 import { matchOutcome, recordText } from '@/domain/results';
 import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { SPACE } from '@/ui/theme';
 import { OutcomeMark } from './outcome';
 
 /** The rounds of a two-day tournament and its top cut. */
@@ -16,7 +15,7 @@ const MOST_MARKS = 18;
 export function EventRecord({ rounds }: { rounds: MatchSummary[] }): ReactNode {
   const { t } = useTranslation();
   return (
-    <Inline wrap style={styles.record}>
+    <Inline wrap gap="l">
       <Text variant="display" testID="event-record">
         {recordText(matchRecord(rounds))}
       </Text>
@@ -26,7 +25,7 @@ export function EventRecord({ rounds }: { rounds: MatchSummary[] }): ReactNode {
         </Text>
         <Inline wrap style={styles.marks}>
           {rounds.slice(-MOST_MARKS).map((match) => (
-            <OutcomeMark key={match.id} outcome={matchOutcome(match)} size={22} />
+            <OutcomeMark key={match.id} outcome={matchOutcome(match)} size={24} />
           ))}
         </Inline>
       </Stack>
@@ -35,7 +34,6 @@ export function EventRecord({ rounds }: { rounds: MatchSummary[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  record: { columnGap: SPACE.l, rowGap: 0 },
   beside: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
-  marks: { columnGap: 0, rowGap: SPACE.xs },
+  marks: { gap: 2 },
 });

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Coffee from 'lucide-react-native/icons/coffee';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { MatchSummary } from '@/domain/match';
 import { matchOutcome, played, recordText } from '@/domain/results';
 import { useFormats } from '@/i18n/formats';
@@ -48,7 +48,8 @@ export const MatchRow = memo(function MatchRow({ match, omit }: Props): ReactNod
 
   const rival = theirs?.name ?? match.oppName ?? heroText.name(null);
   const title = match.bye ? t('terms.bye') : t('terms.versus', { name: rival });
-  const players = [mine?.name, theirs && match.oppName].filter(Boolean).join(' · ');
+  const piloted = mine && t('history.withHero', { name: mine.name });
+  const players = [theirs && match.oppName, piloted].filter(Boolean).join(' · ');
   const setting = [
     match.round && t('terms.round', { round: match.round }),
     omit !== 'event' && match.eventName,
@@ -57,12 +58,11 @@ export const MatchRow = memo(function MatchRow({ match, omit }: Props): ReactNod
   ];
   const context = setting.filter(Boolean).join(' · ');
   const score = played(match) > 1 && recordText(match);
-  const spoken = [outcome && t(`outcomes.${outcome}`), score, title, players, context];
+  const verdict = outcome ? t(`outcomes.${outcome}`) : t('matchDetail.noResult');
 
   return (
     <Touchable
       testID="match-row"
-      aria-label={spoken.filter(Boolean).join(', ')}
       style={row}
       onPress={() => router.navigate({ pathname: '/match-detail', params: { id: match.id } })}
     >
@@ -87,7 +87,9 @@ export const MatchRow = memo(function MatchRow({ match, omit }: Props): ReactNod
         ))}
       </Stack>
       <Stack style={styles.result}>
-        <OutcomeMark outcome={outcome} />
+        <View role="img" aria-label={verdict}>
+          <OutcomeMark outcome={outcome} />
+        </View>
         {score && (
           <Text variant="micro" tone="muted">
             {score}

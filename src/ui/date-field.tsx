@@ -9,9 +9,8 @@ import { Button } from './button';
 import type { DateFieldProps } from './date-field-props';
 import { PickerField } from './picker-field';
 import { Sheet } from './sheet';
+import { spellDay } from './spell-day';
 import { useColors, useScheme } from './theme';
-
-const SPELT_OUT = { day: 'numeric', month: 'long', year: 'numeric' } as const;
 
 function toDate(day: string | undefined): Date | undefined {
   return day ? parseISO(day) : undefined;
@@ -46,7 +45,7 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
     <>
       <PickerField
         {...field}
-        text={toDate(value)?.toLocaleDateString(i18n.language, SPELT_OUT) ?? '–'}
+        text={spellDay(value, i18n.language) ?? '–'}
         icon={Calendar}
         onPress={open}
       />

@@ -1,8 +1,10 @@
 import type { CSSProperties, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { DateFieldProps } from './date-field-props';
 import { Field, useFieldStyles } from './field';
 import { FONT } from './fonts';
+import { spellDay } from './spell-day';
 import { SIZE, SPACE, useColors, useScheme } from './theme';
 
 /** Without an upper end, a browser lets the year run to six digits. */
@@ -19,14 +21,18 @@ const BARE: CSSProperties = {
   fontSize: '1rem',
 };
 
-/** The browser's own date control, which opens the system's calendar on a phone. */
+/**
+ * The browser's own date control, which opens the system's calendar on a phone. It orders day and
+ * month by the browser's language, not the app's, so the day is spelt out below it.
+ */
 export function DateField(props: DateFieldProps): ReactNode {
   const { value, onChange, min, max, testID, ...field } = props;
+  const { language } = useTranslation().i18n;
   const { box, invalid } = useFieldStyles();
   const color = useColors().text;
   const colorScheme = useScheme();
   return (
-    <Field {...field}>
+    <Field hint={spellDay(value, language)} {...field}>
       <View style={[box, styles.frame, !!field.error && invalid]}>
         <input
           type="date"

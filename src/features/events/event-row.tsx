@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { matchRecord, type Standing } from '@/domain/event';
 import { recordText } from '@/domain/results';
 import { Row } from '@/ui/row';
@@ -8,14 +7,12 @@ import { Text } from '@/ui/text';
 import { useEventSetting } from './use-event-setting';
 
 export const EventRow = memo(function EventRow({ event }: { event: Standing }): ReactNode {
-  const { t } = useTranslation();
   const setting = useEventSetting(event);
   const record = recordText(matchRecord(event.rounds));
   return (
     <Row
       leads
       testID="event-row"
-      aria-label={[event.name, setting, t('history.record', { record })].join(', ')}
       title={event.name}
       detail={setting}
       trailing={<Text variant="figure">{record}</Text>}

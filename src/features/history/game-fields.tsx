@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useController, useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { FormField } from '@/components/form-field';
 import { FirstPlayerField, OutcomeField } from '@/components/outcome';
 import { MAX_LENGTH } from '@/domain/limits';
@@ -91,8 +92,13 @@ function OneGame({ control, index, onRemove }: Props): ReactNode {
           placeholder={t('common.optional')}
           limit={MAX_LENGTH.note}
           multiline
+          style={styles.note}
         />
       </Stack>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  note: { minHeight: 72 },
+});

@@ -163,7 +163,7 @@ const styles = StyleSheet.create({
   controls: { paddingTop: SPACE.xs },
   count: {
     justifyContent: 'space-between',
-    rowGap: 0,
+    gap: 0,
     paddingLeft: SPACE.l,
     paddingRight: SPACE.s,
   },

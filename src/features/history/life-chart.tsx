@@ -123,7 +123,7 @@ const useStyles = themed((colors) => ({
   tickLabel: { minWidth: AXIS, paddingRight: SPACE.xs + 2, textAlign: 'right' },
   rule: { flex: 1, height: 1, backgroundColor: colors.rule },
   zero: { backgroundColor: colors.edge },
-  legend: { justifyContent: 'space-between', columnGap: SPACE.l, rowGap: 0, paddingLeft: AXIS },
+  legend: { justifyContent: 'space-between', paddingLeft: AXIS },
   player: { maxWidth: '100%' },
   name: { flexShrink: 1 },
 }));

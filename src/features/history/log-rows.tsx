@@ -60,6 +60,8 @@ function LogRow({ event, oppName }: { event: LifeEvent; oppName: string | null }
   const formats = useFormats();
   const { row } = useRowStyles();
   const isMine = event.seat === 0;
+  // As in the chart.
+  const player = isMine ? 'accentInk' : 'text';
   const gainOrLoss = event.delta > 0 ? 'good' : 'bad';
   const figure = [styles.figure, event.undone && styles.undone];
   return (
@@ -70,7 +72,7 @@ function LogRow({ event, oppName }: { event: LifeEvent; oppName: string | null }
       <Stack grow>
         <Text
           variant={isMine ? 'strong' : 'body'}
-          tone={event.undone ? 'muted' : 'text'}
+          tone={event.undone ? 'muted' : player}
           numberOfLines={1}
         >
           {isMine ? t('sides.me') : (oppName ?? t('sides.opp'))}

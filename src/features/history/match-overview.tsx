@@ -68,13 +68,11 @@ export function MatchOverview({ match }: { match: MatchDetail }): ReactNode {
 }
 
 function EventLink({ event }: { event: Standing }): ReactNode {
-  const { t } = useTranslation();
   const record = recordText(matchRecord(event.rounds));
   return (
     <Row
       leads
       testID="match-event"
-      aria-label={`${event.name}, ${t('history.record', { record })}`}
       title={event.name}
       leading={<Icon glyph={Trophy} size={20} tone="muted" />}
       trailing={<Text variant="figure">{record}</Text>}

@@ -95,8 +95,6 @@ const styles = StyleSheet.create({
   board: { gap: 2, overflow: 'hidden', borderRadius: RADIUS.control },
   verdict: {
     justifyContent: 'space-between',
-    columnGap: SPACE.l,
-    rowGap: 0,
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.s,
   },

@@ -8,6 +8,7 @@ export const en = {
     noneFoundHint: 'Remove a filter, or search for other words.',
     clearFilters: 'Clear filters',
     record: 'Match record {{record}}',
+    withHero: 'with {{name}}',
   },
   matchDetail: {
     title: 'Match',
@@ -95,6 +96,7 @@ export const de: typeof en = {
     noneFoundHint: 'Entferne einen Filter oder such nach anderen Wörtern.',
     clearFilters: 'Filter entfernen',
     record: 'Match-Bilanz {{record}}',
+    withHero: 'mit {{name}}',
   },
   matchDetail: {
     title: 'Match',
