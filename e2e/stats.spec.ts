@@ -76,6 +76,20 @@ test('a range that ends before it starts is refused, and can be put right', asyn
   await expect(shown(page, 'record')).toHaveText(record);
 });
 
+test('an opponent is found by a part of the name, and has the record of their row', async ({
+  page,
+}) => {
+  await openSeason(page);
+  const row = await shown(page, 'by-opponent')
+    .getByRole('button', { name: /^Mara:/ })
+    .innerText();
+
+  await tap(page, 'filter-opponent');
+  await shown(page, 'filter-opponent-search').fill('MAR');
+  await tap(page, 'opponent-option-Mara');
+  await expect(shown(page, 'record')).toHaveText(row.match(/\d+-\d+-\d+/)[0]);
+});
+
 test('passes axe in both themes', async ({ page }) => {
   await openSeason(page);
   for (const colorScheme of ['dark', 'light'] as const) {

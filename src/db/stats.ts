@@ -63,9 +63,22 @@ async function readTrend(db: Db, filter: MatchFilter, first: number, last: numbe
   return { unit, points: points.filter((point) => played(point) > 0) };
 }
 
-/** Null when no game has been finished that the filter counts. */
+/** Null when the filter counts no finished game. The first paint waits for each statement. */
 export async function readOverview(db: Db, filter: MatchFilter): Promise<Overview | null> {
-  const { first, last, won, lost, total, ...games } = await playedMatches(db, filter)
+  const byeCount = db
+    .selectFrom('matches')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where(matching(filter))
+    .where(sql<boolean>`bye`);
+
+  const lastGames = playedGames(db, filter)
+    .select('outcome')
+    .orderBy('matches.startedAt', 'desc')
+    .orderBy('matches.id', 'desc')
+    .orderBy('number', 'desc')
+    .limit(FORM_GAMES);
+
+  const { first, last, won, lost, total, byes, form, ...games } = await playedMatches(db, filter)
     .select(gameSums(filter))
     .select(({ fn }) => [
       fn.countAll<number>().as('total'),
@@ -73,32 +86,18 @@ export async function readOverview(db: Db, filter: MatchFilter): Promise<Overvie
       count('gamesWon < gamesLost').as('lost'),
       fn.min('startedAt').as('first'),
       fn.max('startedAt').as('last'),
+      sql<number>`${byeCount}`.as('byes'),
+      sql<string>`(select json_group_array(outcome) from ${lastGames})`.as('form'),
     ])
     .executeTakeFirstOrThrow();
   if (total === 0) return null;
-
-  const { byes } = await db
-    .selectFrom('matches')
-    .select(({ fn }) => fn.countAll<number>().as('byes'))
-    .where(matching(filter))
-    .where(sql<boolean>`bye`)
-    .executeTakeFirstOrThrow();
-
-  const form = await playedGames(db, filter)
-    .select('outcome')
-    .orderBy('matches.startedAt', 'desc')
-    .orderBy('matches.id', 'desc')
-    .orderBy('number', 'desc')
-    .limit(FORM_GAMES)
-    .$narrowType<{ outcome: Outcome }>()
-    .execute();
 
   return {
     filter,
     games,
     matches: { wins: won, losses: lost, draws: total - won - lost },
     byes,
-    form: form.map((game) => game.outcome),
+    form: JSON.parse(form) as Outcome[],
     trend: await readTrend(db, filter, first, last),
   };
 }

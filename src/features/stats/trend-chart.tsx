@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import Svg, { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { clamp } from '@/domain/limits';
 import { played, winInterval, winRate } from '@/domain/results';
 import type { Span, Trend } from '@/domain/trend';
@@ -12,7 +12,6 @@ const HEIGHT = 206;
 const AXIS_WIDTH = 28;
 const PLOT = { top: 22, bottom: 150 };
 const COLUMNS = { bottom: 184, height: 24, widest: 28 };
-const GRID_RATES = [0, 25, 50, 75, 100];
 /** Half the width of a label, for keeping labels apart and inside the chart. */
 const REACH = { rate: 22, dateLetter: 3.4 };
 
@@ -32,6 +31,15 @@ function spacedOut<Point extends { x: number }>(points: Point[], reach: number):
 
 function yOf(rate: number): number {
   return PLOT.bottom - (rate / 100) * (PLOT.bottom - PLOT.top);
+}
+
+function box({ x, half }: { x: number; half: number }, top: number, bottom: number): string {
+  return `M${x - half} ${top}H${x + half}V${bottom}H${x - half}Z`;
+}
+
+function dot(x: number, y: number, radius: number): string {
+  const arc = `A${radius} ${radius} 0 0 0`;
+  return `M${x - radius} ${y}${arc} ${x + radius} ${y}${arc} ${x - radius} ${y}Z`;
 }
 
 export function TrendChart({ points, labelOf }: Props): ReactNode {
@@ -61,42 +69,18 @@ export function TrendChart({ points, labelOf }: Props): ReactNode {
   const rateLabels = roomy.length === marks.length ? roomy : roomy.slice(-1);
   const small = { fontFamily: FONT.strong, fontSize: 12, fill: colors.muted };
 
+  // One path for each kind of mark: an element for every point is slow to draw.
+  const rule = (rate: number): string => `M${AXIS_WIDTH} ${yOf(rate)}H${width}`;
+  const intervals = marks.map((mark) => box(mark, yOf(mark.high), yOf(mark.low)));
+  const columns = marks.map((mark) => box(mark, COLUMNS.bottom - mark.column, COLUMNS.bottom));
+  const dots = marks.map(({ x, y, half }) => dot(x, y, Math.min(4, half)));
+
   return (
     <Svg width={width} height={HEIGHT}>
-      {GRID_RATES.map((rate) => (
-        <G key={rate}>
-          <Line
-            x1={AXIS_WIDTH}
-            x2={width}
-            y1={yOf(rate)}
-            y2={yOf(rate)}
-            stroke={rate === 50 ? colors.edge : colors.rule}
-            strokeDasharray={rate === 50 ? '4 4' : undefined}
-          />
-          <SvgText {...small} x={AXIS_WIDTH - 6} y={yOf(rate) + 4} textAnchor="end">
-            {rate}
-          </SvgText>
-        </G>
-      ))}
-      {marks.map(({ point, x, low, high, half, column }) => (
-        <G key={point.start}>
-          <Rect
-            x={x - half}
-            y={yOf(high)}
-            width={2 * half}
-            height={yOf(low) - yOf(high)}
-            fill={colors.accentInk}
-            fillOpacity={0.16}
-          />
-          <Rect
-            x={x - half}
-            y={COLUMNS.bottom - column}
-            width={2 * half}
-            height={column}
-            fill={colors.edge}
-          />
-        </G>
-      ))}
+      <Path d={[0, 25, 75, 100].map(rule).join('')} stroke={colors.rule} />
+      <Path d={rule(50)} stroke={colors.edge} strokeDasharray="4 4" />
+      <Path d={intervals.join('')} fill={colors.accentInk} fillOpacity={0.16} />
+      <Path d={columns.join('')} fill={colors.edge} />
       <Path
         d={`M${marks.map(({ x, y }) => `${x} ${y}`).join('L')}`}
         fill="none"
@@ -104,8 +88,11 @@ export function TrendChart({ points, labelOf }: Props): ReactNode {
         strokeWidth={2.5}
         strokeLinejoin="round"
       />
-      {marks.map(({ point, x, y, half }) => (
-        <Circle key={point.start} cx={x} cy={y} r={Math.min(4, half)} fill={colors.accentInk} />
+      <Path d={dots.join('')} fill={colors.accentInk} />
+      {[0, 50, 100].map((rate) => (
+        <SvgText key={rate} {...small} x={AXIS_WIDTH - 6} y={yOf(rate) + 4} textAnchor="end">
+          {rate}
+        </SvgText>
       ))}
       {rateLabels.map(({ point, x, y }) => (
         <SvgText
