@@ -10,7 +10,7 @@ async function openSeason(page: Page) {
   writeSeason(file, { matches: 150, seed: 1, lastDay: '2026-10-03' });
   await page.goto('/');
   await importBackup(page, file);
-  await page.goto('/stats');
+  await tap(page, 'tab-stats');
   await expect(shown(page, 'went-to-time')).toBeVisible();
 }
 

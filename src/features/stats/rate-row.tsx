@@ -42,11 +42,9 @@ export function RateRow({ title, detail, leading, games, action, onPress }: Prop
         <Inline>
           {leading}
           <Stack grow>
-            <Text variant="strong" numberOfLines={2}>
-              {title}
-            </Text>
+            <Text variant="strong">{title}</Text>
             {detail ? (
-              <Text variant="caption" tone="muted" numberOfLines={2}>
+              <Text variant="caption" tone="muted">
                 {detail}
               </Text>
             ) : null}

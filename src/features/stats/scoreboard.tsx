@@ -51,7 +51,7 @@ export const Scoreboard = memo(function Scoreboard({ overview, drillDown }: Prop
               {text.rate(games)}
             </Text>
           </Stack>
-          <Stack gap="xs">
+          <Stack gap="xs" style={styles.records}>
             <RecordFigure testID="record" sample={text.sample(games)} record={games} />
             <RecordFigure testID="match-record" sample={matchCount} record={matches} />
           </Stack>
@@ -197,6 +197,7 @@ const useStyles = themed((colors) => ({
   stripes: { width: 64, alignSelf: 'stretch' },
   panel: { gap: SPACE.s, paddingHorizontal: SPACE.l, paddingVertical: SPACE.m },
   figures: { justifyContent: 'space-between', rowGap: 0 },
+  records: { flexGrow: 1 },
   record: { alignItems: 'flex-end' },
   form: { borderTopWidth: 1, borderColor: colors.rule },
   marks: { flexDirection: 'row', justifyContent: 'space-between', maxWidth: 420 },
