@@ -45,7 +45,9 @@ test('a long history pages to its end, and keeps its place across a visit and an
   await tap(page, 'tab-history');
   await expect(shown(page, 'match-count')).toHaveText('220 matches');
 
-  const list = page.locator('[style*="overflow"]', { has: shown(page, 'match-count') }).last();
+  const list = page
+    .locator('[style*="overflow"][style*="auto"]', { has: shown(page, 'match-count') })
+    .last();
   const toEnd = () =>
     list.evaluate((element) => {
       element.scrollTop = element.scrollHeight;

@@ -35,8 +35,7 @@ test('a whole tournament day ends with the right record', async ({ phone }) => {
     await pickHero(page, 'katsu');
     await tap(page, 'setup-start');
     await runTimer(page);
-    await tap(page, 'open-timer', 'timer-extend-5');
-    await page.keyboard.press('Escape');
+    await tap(page, 'timer-adjust', 'timer-extend-5', 'close-sheet');
     await expect(shown(page, 'timer')).toHaveText(/^39:/);
     await page.clock.fastForward('36:00');
     await expect(shown(page, 'timer')).toHaveText(/^03:/);
@@ -84,7 +83,7 @@ test('a whole tournament day ends with the right record', async ({ phone }) => {
 
   await test.step('round 7 is an untimed play-off', async () => {
     await nextRound(page, 'dash');
-    await tap(page, 'open-timer', 'timer-untimed');
+    await tap(page, 'timer-adjust', 'timer-untimed');
     await expect(shown(page, 'timer-toggle')).toHaveCount(0);
     await page.clock.fastForward('01:10:00');
     await finishMatch(page, 'loss');

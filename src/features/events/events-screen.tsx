@@ -3,25 +3,14 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import type { PlayEvent, Standing } from '@/domain/event';
 import { useStandings } from '@/services/event-list';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { List } from '@/ui/list';
+import { HeadedList } from '@/ui/headed-list';
 import { Screen } from '@/ui/screen';
-import { SectionHeading } from '@/ui/section';
-import { Stack } from '@/ui/stack';
-import { SPACE } from '@/ui/theme';
 import { EventRow } from './event-row';
 
-type Item = PlayEvent['status'] | Standing;
-
-function withHeadings(events: Standing[]): Item[] {
-  return events.flatMap((event, index) =>
-    event.status === events[index - 1]?.status ? [event] : [event.status, event],
-  );
-}
+const STATUSES = ['open', 'closed'] as const;
 
 export function EventsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -43,26 +32,18 @@ export function EventsScreen(): ReactNode {
         <EmptyState icon={Trophy} title={t('events.empty')} message={t('events.emptyHint')} />
       )}
       {!!events?.length && (
-        <List
+        <HeadedList
           long
-          items={withHeadings(events)}
-          keyOf={(item) => (typeof item === 'string' ? item : `event:${item.id}`)}
+          groups={STATUSES.map((status) => ({
+            key: status,
+            title: t(`events.status.${status}`),
+            items: events.filter((event) => event.status === status),
+          }))}
+          keyOf={(event) => event.id}
           onEndReached={readMore}
-          render={(item) =>
-            typeof item === 'string' ? (
-              <Stack style={styles.heading}>
-                <SectionHeading title={t(`events.status.${item}`)} />
-              </Stack>
-            ) : (
-              <EventRow event={item} />
-            )
-          }
+          render={(event) => <EventRow event={event} />}
         />
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  heading: { paddingTop: SPACE.m },
-});
