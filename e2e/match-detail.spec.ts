@@ -40,6 +40,18 @@ test('a note survives a reload, and is not lost by closing its sheet or by Back'
   await expect(shown(page, 'game-note')).toHaveText('Block the second chain');
 });
 
+test('a guide that is written after the match is offered for editing', async ({ page }) => {
+  await finishMatch(page, 'loss');
+  await expect(shown(page, 'match-guide')).toContainText('Write a guide');
+  await tap(page, 'match-guide');
+  await page.getByRole('textbox').fill('Bring the defence reactions');
+  await page.getByRole('button', { name: 'Save' }).tap();
+
+  await expect(shown(page, 'match-guide')).toContainText('Edit the guide');
+  await tap(page, 'match-guide');
+  await expect(page.getByRole('textbox')).toHaveValue('Bring the defence reactions');
+});
+
 test('Rematch is one tap, and a deleted match is gone from Home', async ({ page }) => {
   await tap(page, 'life-me-minus');
   await finishMatch(page, 'loss');

@@ -43,5 +43,5 @@ export function ByeButton({ event, short }: { event: Standing; short?: boolean }
   }
 
   const label = t(short ? 'terms.bye' : 'events.addBye');
-  return <Button grow={!short} testID="add-bye" label={label} onPress={add} />;
+  return <Button grow testID="add-bye" label={label} onPress={add} />;
 }

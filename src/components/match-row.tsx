@@ -77,7 +77,7 @@ export const MatchRow = memo(function MatchRow({ match, omit }: Props): ReactNod
         )}
       </Inline>
       <Stack grow>
-        <Text variant="strong" numberOfLines={1}>
+        <Text variant="strong" numberOfLines={2}>
           {title}
         </Text>
         {[players, context].filter(Boolean).map((line, index) => (
