@@ -5,7 +5,7 @@ import type { Game, Pairing } from './match';
 import type { Outcome, Side } from './results';
 import { PLAIN_SEAT } from './table';
 
-export interface FinishedGame extends Game {
+interface FinishedGame extends Game {
   /** Null for a game without a life log. */
   endLifeMe: number | null;
   endLifeOpp: number | null;

@@ -3,12 +3,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { press, renderApp, type } from '@/testing/render-app';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.requireActual('react-native').View,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 /** Resolves to the day that the calendar opened on. */
 async function pickInCalendar(date) {
   await press('event-date');
