@@ -5,6 +5,9 @@ import { importBackup } from './support/backup';
 import { finishMatch, pickHero, startMatch } from './support/play';
 import { expect, shown, tap, test } from './support/test';
 
+/** History and Stats each have a filter bar, and only the tab in front has a role. */
+const chip = (page: Page, name: string) => page.getByRole('main').getByTestId(`remove-${name}`);
+
 async function openSeason(page: Page) {
   const file = test.info().outputPath('season.json');
   writeSeason(file, { matches: 150, seed: 1, lastDay: '2026-10-03' });
@@ -35,8 +38,10 @@ test('two wins and a loss with one hero are 66.7% when filtered by that hero', a
   await expect(shown(page, 'record')).toHaveText('2-1-0');
 
   await tap(page, 'tab-history');
-  await expect(shown(page, 'match-row')).toHaveCount(3);
-  await tap(page, 'remove-myHeroId', 'tab-stats');
+  await expect(shown(page, 'match-count')).toHaveText('3 matches');
+  await expect(chip(page, 'myHeroId')).toHaveCount(1);
+  await chip(page, 'myHeroId').tap();
+  await tap(page, 'tab-stats');
   await expect(shown(page, 'record')).toHaveText('2-2-0');
 
   await tap(page, 'matchup-guide');
@@ -50,11 +55,11 @@ test('a row opens its matches, and coming back finds the same place', async ({ p
 
   await row.tap();
   await expect(page).toHaveURL(/history/);
-  await expect(shown(page, 'remove-formatId')).toBeVisible();
+  await expect(chip(page, 'formatId')).toBeVisible();
   await expect(shown(page, 'match-row').first()).toBeVisible();
 
   await tap(page, 'tab-stats');
-  await expect(shown(page, 'remove-formatId')).toBeHidden();
+  await expect(chip(page, 'formatId')).toBeHidden();
   await expect(row).toBeInViewport();
   await expect(shown(page, 'record')).toHaveText(record);
 });
@@ -81,7 +86,7 @@ test('an opponent is found by a part of the name, and has the record of their ro
 }) => {
   await openSeason(page);
   const row = await shown(page, 'by-opponent')
-    .getByRole('button', { name: /^Mara:/ })
+    .getByRole('button', { name: /^Mara / })
     .innerText();
 
   await tap(page, 'filter-opponent');
@@ -92,6 +97,8 @@ test('an opponent is found by a part of the name, and has the record of their ro
 
 test('passes axe in both themes', async ({ page }) => {
   await openSeason(page);
+  // Some of its rules skip what is scrolled out of sight.
+  await page.setViewportSize({ width: 390, height: 7000 });
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);

@@ -163,7 +163,7 @@ function Cell({ subject, games, onPress }: CellProps): ReactNode {
   return (
     <Touchable
       testID="grid-cell"
-      aria-label={text.spoken(subject, games)}
+      aria-label={`${subject}: ${text.rate(games)}; ${text.spoken(games)}`}
       style={[styles.cell, styles.played]}
       onPress={onPress}
     >

@@ -33,12 +33,7 @@ export function RateRow({ title, detail, leading, games, action, onPress }: Prop
 
   return (
     <View style={[row, styles.row]}>
-      <Touchable
-        testID="rate-row"
-        aria-label={text.spoken(detail ? `${title}, ${detail}` : title, games)}
-        style={styles.body}
-        onPress={onPress}
-      >
+      <Touchable testID="rate-row" style={styles.body} onPress={onPress}>
         <Inline>
           {leading}
           <Stack grow>
@@ -52,7 +47,7 @@ export function RateRow({ title, detail, leading, games, action, onPress }: Prop
           {rate}
         </Inline>
         <RateBar games={games} />
-        <Inline wrap style={styles.counts}>
+        <Inline aria-hidden wrap style={styles.counts}>
           <Text variant="caption" tone="muted">
             {`${fullRecordText(games)} · ${text.sample(games)}`}
           </Text>
@@ -68,10 +63,11 @@ export function RateRow({ title, detail, leading, games, action, onPress }: Prop
 
 function RateBar({ games }: { games: Tally }): ReactNode {
   const styles = useStyles();
+  const text = useRateText();
   const backgroundColor = useColors()[leaningTone(games)];
   const { low, high } = winInterval(games);
   return (
-    <View style={styles.bar}>
+    <View role="img" aria-label={text.spoken(games)} style={styles.bar}>
       <View style={styles.track}>
         <View style={[styles.fill, { width: `${winRate(games) ?? 0}%`, backgroundColor }]} />
       </View>

@@ -14,8 +14,8 @@ export interface RateText {
   interval(games: Tally): string;
   /** 14 won, 4 lost, 0 drawn */
   spokenRecord(record: Tally): string;
-  /** All that a bar or a cell shows, for a screen reader. */
-  spoken(subject: string, games: Tally): string;
+  /** What stands behind a rate, in words for a screen reader. */
+  spoken(games: Tally): string;
 }
 
 export function useRateText(): RateText {
@@ -32,10 +32,8 @@ export function useRateText(): RateText {
       },
       interval: (games) => t('stats.interval', { range: text.range(games) }),
       spokenRecord: ({ wins, losses, draws }) => t('stats.spokenRecord', { wins, losses, draws }),
-      spoken(subject, games) {
-        const figures = [text.rate, text.sample, text.spokenRecord, text.interval];
-        return `${subject}: ${figures.map((figure) => figure(games)).join('; ')}`;
-      },
+      spoken: (games) =>
+        [text.sample(games), text.spokenRecord(games), text.interval(games)].join('; '),
     };
     return text;
   }, [t, formats]);

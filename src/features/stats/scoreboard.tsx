@@ -27,21 +27,11 @@ export const Scoreboard = memo(function Scoreboard({ overview, drillDown }: Prop
   const { filter, games, matches, byes, form } = overview;
   const matchCount = t('terms.matches', { count: played(matches) });
   const byeCount = byes > 0 ? t('stats.byes', { count: byes }) : undefined;
-  const spoken = [
-    text.spoken(t('stats.winRate'), games),
-    `${matchCount}: ${text.spokenRecord(matches)}`,
-    byeCount,
-  ];
 
   return (
     <View style={styles.board}>
       <NameBand heroId={filter.myHeroId} />
-      <Touchable
-        testID="scoreboard"
-        aria-label={spoken.filter(Boolean).join('. ')}
-        style={styles.panel}
-        onPress={() => drillDown({})}
-      >
+      <Touchable testID="scoreboard" style={styles.panel} onPress={() => drillDown({})}>
         <Inline wrap style={styles.figures}>
           <Stack>
             <Text variant="label" tone="muted">
@@ -105,12 +95,15 @@ function NameBand({ heroId }: { heroId: string | null | undefined }): ReactNode 
 }
 
 function RecordFigure(props: { sample: string; record: Tally; testID: string }): ReactNode {
+  const text = useRateText();
   const styles = useStyles();
   return (
     <View style={styles.record}>
-      <Text variant="figure" testID={props.testID}>
-        {fullRecordText(props.record)}
-      </Text>
+      <View role="img" aria-label={text.spokenRecord(props.record)}>
+        <Text variant="figure" testID={props.testID}>
+          {fullRecordText(props.record)}
+        </Text>
+      </View>
       <Text variant="caption" tone="muted">
         {props.sample}
       </Text>
@@ -164,19 +157,14 @@ function Form({ form, onPress }: { form: Outcome[]; onPress: () => void }): Reac
   const markSize = useWindowDimensions().width < 375 ? 22 : 26;
 
   return (
-    <Touchable
-      testID="form"
-      aria-label={`${title}. ${t('stats.formOrder')}: ${outcomes}`}
-      style={[styles.panel, styles.form]}
-      onPress={onPress}
-    >
+    <Touchable testID="form" style={[styles.panel, styles.form]} onPress={onPress}>
       <Inline wrap style={styles.figures}>
         <Text variant="label">{`${title} · ${fullRecordText(tally(form))}`}</Text>
         <Text variant="caption" tone="muted">
           {t('stats.formOrder')}
         </Text>
       </Inline>
-      <View style={styles.marks}>
+      <View role="img" aria-label={outcomes} style={styles.marks}>
         {Array.from({ length: FORM_GAMES }, (_, index) => (
           <OutcomeMark key={index} outcome={form[index] ?? null} size={markSize} />
         ))}
