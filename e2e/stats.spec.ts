@@ -5,8 +5,11 @@ import { importBackup } from './support/backup';
 import { finishMatch, pickHero, startMatch } from './support/play';
 import { expect, shown, tap, test } from './support/test';
 
-/** History and Stats each have a filter bar, and only the tab in front has a role. */
-const chip = (page: Page, name: string) => page.getByRole('main').getByTestId(`remove-${name}`);
+/** History and Stats each have a filter bar. */
+function chip(page: Page, screen: 'History' | 'Stats', name: string) {
+  const has = page.getByRole('heading', { name: screen, level: 1 });
+  return page.getByRole('main').filter({ has }).getByTestId(`remove-${name}`);
+}
 
 async function openSeason(page: Page) {
   const file = test.info().outputPath('season.json');
@@ -39,8 +42,7 @@ test('two wins and a loss with one hero are 66.7% when filtered by that hero', a
 
   await tap(page, 'tab-history');
   await expect(shown(page, 'match-count')).toHaveText('3 matches');
-  await expect(chip(page, 'myHeroId')).toHaveCount(1);
-  await chip(page, 'myHeroId').tap();
+  await chip(page, 'History', 'myHeroId').tap();
   await tap(page, 'tab-stats');
   await expect(shown(page, 'record')).toHaveText('2-2-0');
 
@@ -55,11 +57,11 @@ test('a row opens its matches, and coming back finds the same place', async ({ p
 
   await row.tap();
   await expect(page).toHaveURL(/history/);
-  await expect(chip(page, 'formatId')).toBeVisible();
+  await expect(chip(page, 'History', 'formatId')).toBeVisible();
   await expect(shown(page, 'match-row').first()).toBeVisible();
 
   await tap(page, 'tab-stats');
-  await expect(chip(page, 'formatId')).toBeHidden();
+  await expect(chip(page, 'Stats', 'formatId')).toBeHidden();
   await expect(row).toBeInViewport();
   await expect(shown(page, 'record')).toHaveText(record);
 });
