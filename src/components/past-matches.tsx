@@ -21,9 +21,11 @@ function RecordTile(props: { name: string; record: Tally; testID: string }): Rea
         {t('terms.versus', { name })}
       </Text>
       <Inline wrap>
-        <Text variant="figure" testID={testID}>
-          {count > 0 ? recordText(record) : '–'}
-        </Text>
+        {count > 0 && (
+          <Text variant="figure" testID={testID}>
+            {recordText(record)}
+          </Text>
+        )}
         <Text variant="caption" tone="muted">
           {count > 0 ? t('terms.matches', { count }) : t('guideSheet.firstMatch')}
         </Text>

@@ -1,8 +1,12 @@
 import { router } from 'expo-router';
 import { useRef } from 'react';
+import { create } from 'zustand';
 import { startMatch, type MatchSetup } from '@/services/match';
 import { useServices } from '@/services/services';
 import { useCommand } from './use-command';
+
+/** What starts if the match in progress is discarded. Not in the address: it names a person. */
+export const useWaitingSetup = create<{ setup: MatchSetup | null }>(() => ({ setup: null }));
 
 /** Shows the match in progress with only the tabs behind it, so Back never reopens a set-up. */
 export function goToMatch(): void {
@@ -11,8 +15,8 @@ export function goToMatch(): void {
 }
 
 /**
- * Starts a match and shows it. While another is in progress, set-up opens with these picks and
- * offers Resume or Discard. `beforeLeaving` lets a screen drop its guard against being left.
+ * Starts a match and shows it. While another is in progress, it offers Resume or Discard first.
+ * `beforeLeaving` lets a screen drop its guard against being left.
  */
 export function useStartMatch(beforeLeaving?: () => void): (setup: MatchSetup) => Promise<void> {
   const run = useCommand();
@@ -25,10 +29,8 @@ export function useStartMatch(beforeLeaving?: () => void): (setup: MatchSetup) =
     if (playing?.id === started.current) return;
 
     if (playing) {
-      const { myHeroId, oppHeroId, oppName, formatId, eventId, round } = setup;
-      const picks = Object.entries({ myHeroId, oppHeroId, oppName, formatId, eventId, round });
-      const params = Object.fromEntries(picks.filter(([, value]) => value !== null));
-      return router.navigate({ pathname: '/new-match', params });
+      useWaitingSetup.setState({ setup });
+      return router.navigate('/match-in-progress');
     }
 
     await run(async (services) => {

@@ -80,7 +80,7 @@ export function joinTexts(first: string, second: string): string {
   const [upper, lower] = [first.trim(), second.trim()];
   if (upper === '') return second;
   if (lower === '' || `${BREAK}${upper}${BREAK}`.includes(BREAK + lower + BREAK)) return first;
-  return first.trimEnd() + BREAK + second;
+  return first.trimEnd() + BREAK + lower;
 }
 
 /** What the editor opens with: the draft if there is one, else the guide, else a blank text. */

@@ -1,3 +1,4 @@
+import type { QueryKey } from '@tanstack/react-query';
 import { listDrafts, readDraft, removeDraft, storeDraft } from '@/db/guide-drafts';
 import {
   addGuide,
@@ -18,26 +19,33 @@ import { useRead } from './read';
 import type { Services } from './services';
 import { write } from './write';
 
+const ALL_GUIDES = ['allGuides'];
+
 export function useAllGuides(): { guides: Guide[]; drafts: GuideDraft[] } | undefined {
-  return useRead(['allGuides'], async (db) => ({
+  return useRead(ALL_GUIDES, async (db) => ({
     guides: await listGuides(db),
     drafts: await listDrafts(db),
   }));
 }
 
+const storedKey = (address: GuideAddress): QueryKey => ['storedGuide', address];
+
 export function useStoredGuide(address: GuideAddress): StoredGuide | undefined {
-  return useRead(['storedGuide', address], async (db) => ({
+  return useRead(storedKey(address), async (db) => ({
     address,
     guide: await readGuide(db, address),
     draft: await readDraft(db, address),
   }));
 }
 
-/**
- * For each keystroke, so that a kill loses nothing. It refreshes no screen, which keeps typing
- * quick; so the editor must end with one of the commands below.
- */
-export function noteDraft({ db }: Services, draft: GuideDraft): Promise<void> {
+/** For each keystroke, so that a kill loses nothing. It is much lighter than a `write`. */
+export function noteDraft({ db, queries }: Services, draft: GuideDraft): Promise<void> {
+  // Should saving fail, the editor must reopen on this text and not on an older copy.
+  queries.setQueryData<StoredGuide>(
+    storedKey(draft.address),
+    (stored) => stored && { ...stored, draft },
+  );
+  void queries.invalidateQueries({ queryKey: ALL_GUIDES, refetchType: 'none' });
   return storeDraft(db, draft);
 }
 

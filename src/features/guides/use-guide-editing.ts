@@ -32,6 +32,8 @@ export function useGuideEditing(opening: GuideDraft, savedText: string): GuideEd
   const form = useForm({
     resolver: valibotResolver(GUIDE_FORM),
     mode: 'onChange',
+    // Otherwise a missing class is reported only once all else is right.
+    criteriaMode: 'all',
     defaultValues: opening.input,
   });
   const finished = useRef(false);

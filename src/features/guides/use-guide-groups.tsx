@@ -13,7 +13,7 @@ import { useLive } from '@/services/live';
 import type { Group } from '@/ui/headed-list';
 import type { RowProps } from '@/ui/row';
 
-const EXCERPT_LENGTH = 90;
+const EXCERPT_LENGTH = 64;
 
 export interface GuideEntry {
   key: string;

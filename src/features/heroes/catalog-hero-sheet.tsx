@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { guideHref } from '@/components/guide-link';
 import { HeroMark } from '@/components/hero-mark';
 import { LifeFigure } from '@/components/hero-row';
@@ -8,9 +9,10 @@ import { useHeroText } from '@/components/hero-text';
 import { lifeIn, printedLife, type Hero } from '@/domain/hero';
 import { useLive } from '@/services/live';
 import { Button } from '@/ui/button';
-import { Row } from '@/ui/row';
+import { Row, useRowStyles } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
 
 /** What the catalog says of a hero, and what can be done with it. */
 export function CatalogHeroSheet({
@@ -22,6 +24,7 @@ export function CatalogHeroSheet({
 }): ReactNode {
   const { t } = useTranslation();
   const classes = useHeroText().classes(hero);
+  const { row } = useRowStyles();
   const formats = useLive((state) => state.formats);
   const suited = formats.filter((format) => lifeIn(hero, format.id) !== null);
   const life = printedLife(hero);
@@ -45,10 +48,17 @@ export function CatalogHeroSheet({
       <Stack>
         <Row
           title={classes}
-          detail={suited.map((format) => format.name).join(' · ')}
-          leading={<HeroMark hero={hero} size={48} />}
+
+          leading={<HeroMark hero={hero} />}
           trailing={life !== null && <LifeFigure life={life} />}
         />
+        <View style={row}>
+          <Stack grow>
+            <Text variant="caption" tone="muted">
+              {suited.map((format) => format.name).join(' · ')}
+            </Text>
+          </Stack>
+        </View>
         <Row
           leads
           testID="guide-for-hero"

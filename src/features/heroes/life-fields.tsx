@@ -88,5 +88,11 @@ export function LifeFields({
 }
 
 const styles = StyleSheet.create({
-  life: { width: 72, minHeight: SIZE.target, paddingVertical: SPACE.xs, textAlign: 'center' },
+  life: {
+    width: 72,
+    minHeight: SIZE.target,
+    paddingVertical: SPACE.xs,
+    paddingHorizontal: SPACE.xs,
+    textAlign: 'center',
+  },
 });

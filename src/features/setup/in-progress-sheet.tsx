@@ -1,19 +1,31 @@
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { HeroMark } from '@/components/hero-mark';
 import { useHeroText } from '@/components/hero-text';
 import { LifeFigure } from '@/components/hero-row';
-import { useCommand } from '@/components/use-command';
 import { goToMatch } from '@/components/use-start-match';
 import type { Seat } from '@/domain/table';
 import { useHero, useLive } from '@/services/live';
-import { deleteMatch } from '@/services/match';
 import { Button } from '@/ui/button';
 import { useGoBack } from '@/ui/go-back';
 import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
 import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import type { Action } from '@/ui/touchable';
+
+const COVERED_MS = 500;
+
+/** The buttons appear where New match just was, and a double tap on that must not delete a match. */
+function BriefCover(): ReactNode {
+  const [covering, setCovering] = useState(true);
+  useEffect(() => {
+    const timeout = setTimeout(() => setCovering(false), COVERED_MS);
+    return () => clearTimeout(timeout);
+  }, []);
+  return covering && <View collapsable={false} style={StyleSheet.absoluteFill} />;
+}
 
 function SeatRow({ seat }: { seat: Seat }): ReactNode {
   const hero = useHero(seat.heroId);
@@ -28,21 +40,15 @@ function SeatRow({ seat }: { seat: Seat }): ReactNode {
 }
 
 /** Only one match can be in progress, so this is settled before anything is picked. */
-export function InProgressSheet({ matchId }: { matchId: string }): ReactNode {
+export function InProgressSheet({ onDiscard }: { onDiscard: Action }): ReactNode {
   const { t } = useTranslation();
-  const run = useCommand();
+
   const goBack = useGoBack();
   const table = useLive((state) => state.tables.match);
 
   const footer = (
     <Inline wrap>
-      <Button
-        grow
-        testID="confirm"
-        kind="danger"
-        label={t('common.discard')}
-        onPress={() => run((services) => deleteMatch(services, matchId))}
-      />
+      <Button grow testID="confirm" kind="danger" label={t('common.discard')} onPress={onDiscard} />
       <Button
         grow
         testID="setup-resume"
@@ -50,6 +56,7 @@ export function InProgressSheet({ matchId }: { matchId: string }): ReactNode {
         label={t('home.resume')}
         onPress={goToMatch}
       />
+      <BriefCover />
     </Inline>
   );
 

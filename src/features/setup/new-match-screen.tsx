@@ -3,8 +3,10 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { HeroPicker } from '@/components/hero-picker';
+import { useCommand } from '@/components/use-command';
 import { useGuidesFor } from '@/services/guides';
 import { useFormat, useHero, useLive } from '@/services/live';
+import { deleteMatch } from '@/services/match';
 import { Stack } from '@/ui/stack';
 import { DoubleTapShield, type Shield } from './double-tap-shield';
 import { FormatStep } from './format-step';
@@ -13,22 +15,22 @@ import { LastStep } from './last-step';
 import { NameField } from './name-field';
 import { StepScreen } from './step-screen';
 import { useSetupForm } from './use-setup-form';
-import { useSteps, type PickName } from './use-steps';
+import { useSteps } from './use-steps';
 
-type Params = Partial<Record<PickName | 'oppName' | 'eventId' | 'round', string>>;
+type Params = Partial<Record<'myHeroId' | 'formatId' | 'eventId' | 'round', string>>;
 
 /** Set-up, one step at a time. What the address gives is not asked. */
 export function NewMatchScreen(): ReactNode {
   const { t } = useTranslation();
+  const run = useCommand();
   const params = useLocalSearchParams<Params>();
   const steps = useSteps({
     myHeroId: useHero(params.myHeroId)?.id ?? null,
     formatId: useFormat(params.formatId)?.id ?? null,
-    oppHeroId: useHero(params.oppHeroId)?.id ?? null,
+    oppHeroId: null,
   });
   const { picks, asking } = steps;
   const form = useSetupForm(picks, {
-    oppName: params.oppName ?? '',
     eventId: params.eventId || null,
     round: params.round ?? '',
   });
@@ -70,7 +72,7 @@ export function NewMatchScreen(): ReactNode {
         <StepScreen
           key="theirs"
           steps={steps}
-          title={t('terms.oppHero')}
+          title={t('setup.theirHero')}
           subtitle={subtitle}
           scroll={false}
         >
@@ -88,7 +90,9 @@ export function NewMatchScreen(): ReactNode {
   return (
     <DoubleTapShield ref={shield}>
       {step()}
-      {inTheWay !== undefined && <InProgressSheet matchId={inTheWay} />}
+      {inTheWay !== undefined && (
+        <InProgressSheet onDiscard={() => run((services) => deleteMatch(services, inTheWay))} />
+      )}
     </DoubleTapShield>
   );
 }

@@ -1,4 +1,3 @@
-import Heart from 'lucide-react-native/icons/heart';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +28,7 @@ function HeroPlate({ player, hero, life, onChange, testID }: Corner): ReactNode 
   const { t } = useTranslation();
   const classes = useHeroText().classes(hero);
   const { color, glyph } = classLook(hero.classes[0]);
+  const [firstName, ...epithet] = hero.name.split(', ');
   const shownLife = /^\d\d?$/.test(life.trim()) ? life.trim() : '?';
   const spoken = [player, hero.name, classes, t('terms.life', { life: shownLife })].join(', ');
 
@@ -49,19 +49,26 @@ function HeroPlate({ player, hero, life, onChange, testID }: Corner): ReactNode 
           </Text>
           <Icon glyph={Pencil} size={14} tone="onFill" />
         </Inline>
-        <Text variant="title" tone="onFill" numberOfLines={3}>
-          {hero.name}
+        <Text variant="title" tone="onFill" numberOfLines={2}>
+          {firstName}
         </Text>
+        {epithet.length > 0 && (
+          <Text variant="heading" tone="onFill" numberOfLines={2}>
+            {epithet.join(', ')}
+          </Text>
+        )}
         <Text variant="caption" tone="onFill" numberOfLines={2}>
           {classes}
         </Text>
       </Stack>
-      <Inline gap="xs">
-        <Icon glyph={Heart} size={18} tone="onFill" />
+      <Stack style={styles.life}>
+        <Text variant="label" tone="onFill">
+          {t('setup.life')}
+        </Text>
         <Text variant="display" tone="onFill">
           {shownLife}
         </Text>
-      </Inline>
+      </Stack>
     </Touchable>
   );
 }
@@ -88,13 +95,13 @@ export function PairingBoard({ mine, theirs }: { mine: Corner; theirs: Corner })
 const styles = StyleSheet.create({
   plate: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACE.s,
     overflow: 'hidden',
     padding: SPACE.l,
     borderRadius: RADIUS.control,
   },
   player: { flexShrink: 1 },
-  watermark: { position: 'absolute', right: 88, opacity: 0.12 },
+  life: { alignItems: 'flex-end' },
+  watermark: { position: 'absolute', right: 80, alignSelf: 'center', opacity: 0.12 },
   versus: { zIndex: 1, alignItems: 'center', marginVertical: (SPACE.xs - VERSUS.height) / 2 },
 });

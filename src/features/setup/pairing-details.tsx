@@ -52,6 +52,8 @@ export function PairingDetails({ mine, format, theirs, form, onChange }: Props):
 
   return (
     <>
+      {lifePrompt('startLifeMe', mine, 'me')}
+      {lifePrompt('startLifeOpp', theirs, 'opp')}
       <Stack>
         <PairingBoard
           mine={{
@@ -79,8 +81,7 @@ export function PairingDetails({ mine, format, theirs, form, onChange }: Props):
           onPress={() => onChange('formatId')}
         />
       </Stack>
-      {lifePrompt('startLifeMe', mine, 'me')}
-      {lifePrompt('startLifeOpp', theirs, 'opp')}
+
       <NameField form={form} />
       <EventChoice form={form} />
     </>

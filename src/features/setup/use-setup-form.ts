@@ -9,7 +9,7 @@ import type { Picks } from './use-steps';
 
 export type SetupForm = UseFormReturn<SetupInput, unknown, SetupOutput>;
 
-type Given = Pick<SetupInput, 'oppName' | 'eventId' | 'round'>;
+type Given = Pick<SetupInput, 'eventId' | 'round'>;
 
 /** Numbers the round whenever the event changes, and lets go of an event that was deleted. */
 function useEventRound({ control, setValue }: SetupForm, given: Given): void {
@@ -32,7 +32,7 @@ export function useSetupForm({ myHeroId, formatId, oppHeroId }: Picks, given: Gi
   const form = useForm({
     resolver: valibotResolver(SETUP_FORM),
     mode: 'onChange',
-    defaultValues: { ...given, startLifeMe, startLifeOpp },
+    defaultValues: { ...given, oppName: '', startLifeMe, startLifeOpp },
   });
   const { setValue, clearErrors } = form;
 

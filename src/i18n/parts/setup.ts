@@ -1,6 +1,8 @@
 export const en = {
   setup: {
     step: 'Step {{step}} of {{of}}',
+    theirHero: 'Opposing hero',
+    life: 'Life',
     suitedFormats: 'For this hero',
     otherFormats: 'Other formats',
     lifeAsked: 'You set the life',
@@ -104,6 +106,8 @@ export const en = {
 export const de: typeof en = {
   setup: {
     step: 'Schritt {{step}} von {{of}}',
+    theirHero: 'Gegner',
+    life: 'Leben',
     suitedFormats: 'Für diesen Helden',
     otherFormats: 'Weitere Formate',
     lifeAsked: 'Du legst das Leben fest',
@@ -165,7 +169,7 @@ export const de: typeof en = {
     edit: 'Held bearbeiten',
     custom: 'Eigene Helden',
     notFoundHint: 'Prüf die Schreibweise oder leg den Helden selbst an.',
-    play: 'Diesen Helden spielen',
+    play: 'Damit spielen',
     guideFor: 'Guide für diesen Helden',
     guideAgainst: 'Guide gegen diesen Helden',
     name: 'Name',

@@ -1,0 +1,1 @@
+export { MatchInProgressScreen as default } from '@/features/setup/match-in-progress-screen';

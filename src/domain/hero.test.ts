@@ -1,0 +1,72 @@
+import * as fc from 'fast-check';
+import { openTestServices } from '@/testing/play';
+import { catalogTwin, groupHeroes, lifeIn, searchHeroes } from './hero';
+
+let heroes, formats;
+beforeAll(async () => ({ heroes, formats } = (await openTestServices()).live.getState()));
+
+const anyOf = (items) => fc.nat(items.length - 1).map((index) => items[index]);
+const names = (query) => searchHeroes(heroes, query).map((hero) => hero.name);
+const ids = (list) => list.map((hero) => hero.id);
+
+test.each([
+  ['vetreidi', 'Jarl Vetreiði'],
+  ['dash io', 'Dash I/O'],
+  ['  IRONSONG dori ', 'Dorinthea Ironsong'],
+])('"%s" finds %s', (query, name) => {
+  expect(names(query)).toEqual([name]);
+});
+
+test('names that start with the query come before classes that hold it', () => {
+  const found = searchHeroes(heroes, 'ira');
+  expect(found[0].name).toMatch(/^Ira/);
+  expect(found.some((hero) => hero.classes.includes('Pirate'))).toBe(true);
+});
+
+test('every hero is found by any part of its name, in any case', () => {
+  fc.assert(
+    fc.property(anyOf(heroes), fc.nat(30), fc.nat(30), fc.boolean(), (hero, from, length, loud) => {
+      const part = hero.name.slice(from % hero.name.length).slice(0, length + 1);
+      expect(names(loud ? part.toUpperCase() : part)).toContain(hero.name);
+    }),
+  );
+});
+
+test('typing on never finds more, and no hero is found twice', () => {
+  const typed = fc.string({ unit: fc.constantFrom(...'aeinrsö ,.*(\\'), maxLength: 4 });
+  fc.assert(
+    fc.property(typed, typed, (start, more) => {
+      const narrower = ids(searchHeroes(heroes, start + more));
+      expect(ids(searchHeroes(heroes, start))).toEqual(expect.arrayContaining(narrower));
+      expect(new Set(narrower).size).toBe(narrower.length);
+    }),
+  );
+});
+
+test('a class is found in English and as it is translated', () => {
+  const german = (hero) => (hero.classes.includes('Guardian') ? 'Wächter' : '');
+  const guardians = ids(heroes.filter((hero) => hero.classes.includes('Guardian')));
+  expect(ids(searchHeroes(heroes, 'wachter', german))).toEqual(guardians);
+  expect(ids(searchHeroes(heroes, 'guardian', german))).toEqual(guardians);
+});
+
+test('a format orders the picker and never drops a hero', () => {
+  const recents = fc.uniqueArray(anyOf(ids(heroes)), { maxLength: 20 });
+  fc.assert(
+    fc.property(recents, anyOf(ids(formats)), (recentIds, formatId) => {
+      const { recent, suited, others } = groupHeroes(heroes, recentIds, formatId);
+      const suits = (hero) => lifeIn(hero, formatId) !== null;
+      const suitedIds = ids(heroes.filter(suits));
+
+      expect(ids([...recent, ...suited, ...others]).sort()).toEqual(ids(heroes).sort());
+      expect(ids(recent)).toEqual(recentIds.filter((id) => suitedIds.includes(id)).slice(0, 5));
+      expect(suited.every(suits) && !others.some(suits)).toBe(true);
+    }),
+  );
+});
+
+test('a custom hero is matched with the catalog hero of the same name only', () => {
+  const custom = (name) => ({ id: 'own', name, classes: [], lifeByFormat: {}, builtIn: false });
+  expect(catalogTwin(custom('dash i.o.'), heroes).name).toBe('Dash I/O');
+  expect(catalogTwin(custom('Das'), [...heroes, custom('Das')])).toBeNull();
+});
