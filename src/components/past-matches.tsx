@@ -16,16 +16,12 @@ function RecordTile(props: { name: string; record: Tally; testID: string }): Rea
   const { t } = useTranslation();
   const count = played(record);
   return (
-    <Card style={useStyles().tile}>
+    <Card testID={testID} style={useStyles().tile}>
       <Text variant="caption" tone="muted" numberOfLines={2}>
         {t('terms.versus', { name })}
       </Text>
       <Inline wrap>
-        {count > 0 && (
-          <Text variant="figure" testID={testID}>
-            {recordText(record)}
-          </Text>
-        )}
+        {count > 0 && <Text variant="figure">{recordText(record)}</Text>}
         <Text variant="caption" tone="muted">
           {count > 0 ? t('terms.matches', { count }) : t('guideSheet.firstMatch')}
         </Text>
@@ -43,10 +39,10 @@ export function Records({ rivals, briefing }: { rivals: Rivals; briefing: Briefi
   return (
     <Inline inset wrap style={styles.tiles}>
       {theirs && againstHero && (
-        <RecordTile testID="record-hero" name={theirs.name} record={againstHero} />
+        <RecordTile testID="hero-record" name={theirs.name} record={againstHero} />
       )}
       {person && againstPerson && (
-        <RecordTile testID="record-person" name={person} record={againstPerson} />
+        <RecordTile testID="person-record" name={person} record={againstPerson} />
       )}
     </Inline>
   );
