@@ -6,14 +6,22 @@ export function storable(text: string): string {
 }
 
 /** Letters that Unicode does not treat as an accented base letter. */
-const PLAIN_LETTERS: Record<string, string> = { ð: 'd', ø: 'o', æ: 'ae', ß: 'ss', ł: 'l' };
+const PLAIN_LETTERS: Record<string, string> = {
+  ð: 'd',
+  ø: 'o',
+  æ: 'ae',
+  ß: 'ss',
+  ł: 'l',
+  ς: 'σ',
+  ı: 'i',
+};
 
 /** Lower case, with no accents or punctuation. */
 export function fold(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[ðøæßł]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/[ðøæßłςı]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/[\p{M}\p{P}]/gu, '');
 }
 

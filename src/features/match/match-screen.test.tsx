@@ -1,6 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { DeviceEventEmitter } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { MINUTE_MS } from '@/domain/timer';
 import { startMatch } from '@/services/match';
@@ -34,7 +33,6 @@ async function touch(zone, eventType) {
     allTouches: touches,
     changedTouches: touches,
   };
-  await act(async () => DeviceEventEmitter.emit('onGestureHandlerEvent', event));
   await fireEvent(screen.getByTestId(zone), 'gestureHandlerTouchEvent', { nativeEvent: event });
 }
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Animated, Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import {
   GestureDetector,
+  PointerType,
   usePanGesture,
   type GestureTouchEvent,
 } from 'react-native-gesture-handler';
@@ -66,8 +67,11 @@ export const Zone = memo(function Zone({
   );
   useEffect(() => presses.cancelAll, [presses]);
 
-  const each = (notify: (finger: number) => void) => (event: GestureTouchEvent) =>
-    event.changedTouches.forEach((touch) => notify(touch.id));
+  // In a browser the library also reports Enter and Space, which already count as a click.
+  const each = (notify: (finger: number) => void) => (event: GestureTouchEvent) => {
+    if (event.pointerType === PointerType.KEY) return;
+    for (const touch of event.changedTouches) notify(touch.id);
+  };
 
   // A pan that never activates reports every finger, cancels no other zone's gesture, and ends by
   // itself when the last finger lifts. The library's tap and long press do none of the three.
