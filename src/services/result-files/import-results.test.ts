@@ -1,0 +1,344 @@
+import * as fc from 'fast-check';
+import { listEvents, readStanding } from '@/db/events';
+import { listMatches } from '@/db/match-list';
+import { listOpponents } from '@/db/opponents';
+import { dayOf } from '@/domain/days';
+import { matchRecord } from '@/domain/event';
+import { FILE_LIMITS, FileRefusal } from '@/domain/result-files/refusal';
+import { recordText } from '@/domain/results';
+import { logMatch, openEvent } from '@/testing/entries';
+import { openTestServices } from '@/testing/play';
+import { fixture, importResults, previewResults } from '@/testing/result-files';
+import { openResults } from './open-results';
+
+jest.mock('@/platform/files/files', () => require('@/platform/files/fake'));
+
+let services;
+beforeEach(async () => {
+  services = await openTestServices();
+});
+
+const oldestFirst = async () => (await listMatches(services.db, {})).reverse();
+const opponents = async () => (await listOpponents(services.db)).map(({ name }) => name).sort();
+const dump = () => services.device.sqlite.dump();
+
+async function eventRecord(name) {
+  const { id } = (await listEvents(services.db)).find((event) => event.name === name);
+  return recordText(matchRecord((await readStanding(services.db, id)).rounds));
+}
+
+describe('the three layouts', () => {
+  test('the GEM history', async () => {
+    const { plan, report } = await importResults(services, fixture('gem-history.csv'), {
+      formatId: 'draft',
+    });
+    expect(report.added).toMatchObject({ matches: 5, events: 2, formats: 0, heroes: 0 });
+    expect(plan).toMatchObject({ games: { wins: 2, losses: 1, draws: 1 }, withoutFormat: 4 });
+    expect(await eventRecord('Harbour Cup')).toBe('2-1-1');
+    expect(await oldestFirst()).toMatchObject([
+      { oppName: 'Mira Holt', formatId: 'blitz', myHeroId: null, oppHeroId: null },
+      { round: 1, bye: true, oppName: null, wins: 0, formatId: 'draft' },
+      { round: 2, oppName: 'Mira Holt' },
+      { round: 3, oppName: 'Jon Ek' },
+      { round: 4, oppName: 'Pia Lund', losses: 1 },
+    ]);
+    const times = (await oldestFirst()).map(({ startedAt }) => new Date(startedAt).getHours());
+    expect(times).toEqual([18, 12, 12, 12, 12]);
+  });
+
+  test('the FaB Stats export', async () => {
+    const { plan } = await importResults(services, fixture('fabstats.json'));
+    const clash = services.live.getState().formats.at(-1);
+    expect(clash).toMatchObject({ name: 'Clash', builtIn: false });
+    expect(plan).toMatchObject({ games: { wins: 1, losses: 1, draws: 1 }, heroNames: [] });
+    expect(await eventRecord('Harbour Cup')).toBe('2-0-1');
+    expect(dump().matches).toMatchObject([
+      { bye: 1, myHeroId: 'bravo-showstopper', oppName: null },
+      { oppHeroId: 'dash-io', note: 'Won on 2 life.' },
+      { oppHeroId: null, wentToTime: 1 },
+      { myHeroId: 'kano', formatId: clash.id },
+    ]);
+    expect(dump().games.map((game) => game.firstPlayer)).toEqual(['me', null, 'opp']);
+  });
+
+  test('a sheet saved by German Excel', async () => {
+    const { plan, unreadable, doubt } = await importResults(services, fixture('sheet-de.csv'));
+    expect({ unreadable, doubt, names: plan.heroNames }).toEqual({
+      unreadable: [],
+      doubt: null,
+      names: [],
+    });
+    expect(await opponents()).toEqual(['Jörg', 'Zoë']);
+    expect(dump().matches).toMatchObject([
+      { oppHeroId: 'jarl-vetreidi', formatId: 'classic-constructed', note: '„knapp“' },
+      { myHeroId: 'kano', formatId: 'blitz' },
+      { oppHeroId: 'ira-crimson-haze', note: 'Zeit überschritten' },
+    ]);
+    expect(dump().games.map((game) => game.outcome)).toEqual(['win', 'loss', 'draw']);
+  });
+});
+
+describe('files as people save them', () => {
+  const ROWS = [
+    ['Datum', 'Mein Held', 'Gegner', 'Format', 'Ergebnis'],
+    ['17.10.2026', 'Katsu, the Wanderer', 'Jörg', 'CC', 'Sieg'],
+    ['03.10.2026', 'Ira, Crimson Haze', 'Zoë', 'Blitz', 'Niederlage'],
+  ];
+  const join = (rows, delimiter) => rows.map((cells) => cells.join(delimiter)).join('\n');
+  const quoted = ROWS.map((cells) => cells.map((cell) => `"${cell}"`));
+  const clean = join(ROWS, ';');
+
+  test.each([
+    ['a byte-order mark', `\uFEFF${clean}`],
+    ['Windows-1252', Buffer.from(clean, 'latin1')],
+    ['UTF-16 with tabs', Buffer.from(`\uFEFF${join(ROWS, '\t')}`, 'utf16le')],
+    ['big-endian UTF-16', Buffer.from(`\uFEFF${clean}`, 'utf16le').swap16()],
+    ['mixed line ends', clean.replace('\n', '\r\n').replace(/g\n/, 'g\r')],
+    ['commas', join(quoted, ',')],
+    ['a space after each comma', join(quoted, ', ')],
+    ['a title and empty rows', `sep=;\nSaison, Teil 2\n\n;;;;\n${clean}\n  \n;;;;\n`],
+    ['capitals and stray spaces', join(ROWS, ' ; ').toUpperCase()],
+    ['separate accents', clean.normalize('NFD')],
+    ['the columns reversed', join(ROWS.map((cells) => [...cells].reverse()), ';')],
+    ['other dates', clean.replace('17.10.2026', 'Oct 17, 2026').replace('03.10.2026', '2026-10-03')],
+  ])('with %s, they are the same matches', async (_, variant) => {
+    await importResults(services, clean);
+    const { plan, unreadable } = await previewResults(services, variant);
+    expect(unreadable).toEqual([]);
+    expect(plan).toMatchObject({ alreadyHere: 2, records: { matches: [] } });
+  });
+
+  test.each([
+    ['unknown headers', 'A;B;C;D\n17.10.2026;Kano;Rhinar;W'],
+    ['no headers', '17.10.2026;Kano;Rhinar;W'],
+    ['a hero under "Opponent"', 'Date,Hero,Opponent,Result\n17.10.2026,Kano,Rhinar,W'],
+  ])('with %s, columns are told by what they hold', async (_, text) => {
+    const { sheet } = await previewResults(services, text);
+    expect(sheet.columns).toEqual({ date: 0, myHero: 1, oppHero: 2, result: 3 });
+    expect(sheet.rows).toHaveLength(1);
+  });
+});
+
+describe('importing again', () => {
+  const HEADER = 'Date,Opponent,Result,Notes\n';
+  const row = fc
+    .tuple(
+      fc.constantFrom('2026-10-03', '2026-10-04'),
+      fc.constantFrom('Mira', 'MIRA', 'Jon', ''),
+      fc.constantFrom('W', 'L', '2-1', 'Bye'),
+    )
+    .map((cells) => `${cells},\n`);
+
+  test('adds only the rows that are new, and keeps equal matches apart', async () => {
+    const rows = fc.array(row, { minLength: 1, maxLength: 8 });
+    const property = fc.asyncProperty(rows, rows, async (earlier, later) => {
+      services = await openTestServices();
+      const added = async (lines) =>
+        (await importResults(services, HEADER + lines.join(''))).report.added.matches;
+
+      expect(await added(earlier)).toBe(earlier.length);
+      const before = dump();
+      expect(await added(earlier)).toBe(0);
+      expect(dump()).toEqual(before);
+      expect(await added([...later, ...earlier])).toBe(later.length);
+    });
+    await fc.assert(property, { numRuns: 25 });
+  });
+
+  test('gives a row the id that earlier versions of the app gave it', async () => {
+    const { matches } = await previewResults(services, `${HEADER}2026-10-03,Mira,W,a note`);
+    expect(matches[0].id).toBe('PIN');
+  });
+
+  test('knows the rounds of an event that came from elsewhere', async () => {
+    await importResults(services, fixture('fabstats.json'));
+    const { report } = await importResults(services, fixture('gem-history.csv'));
+    expect(report).toMatchObject({ added: { matches: 2, events: 1 }, kept: { matches: 3 } });
+    expect(await eventRecord('Harbour Cup')).toBe('2-1-1');
+  });
+
+  test('joins an event of the same name and date, and takes its format', async () => {
+    const eventId = await openEvent(services, { formatId: 'sealed' });
+    await logMatch(services, { eventId, round: 1, oppName: 'Mira' });
+    const text = `Date,Event,Round,Opponent,Result
+      2026-10-03,ARMORY,1,mira,W
+      2026-10-03,armory,2,Jon,L
+      2026-10-10,Armory,1,Mira,W`;
+    const { plan } = await importResults(services, text);
+    expect(plan.alreadyHere).toBe(1);
+    expect(plan.records.events).toMatchObject([{ date: '2026-10-10', status: 'closed' }]);
+    expect(plan.records.matches[0]).toMatchObject({ eventId, round: 2, formatId: 'sealed' });
+  });
+});
+
+describe('rows', () => {
+  test('play-offs follow the Swiss rounds, whatever the order of the file', async () => {
+    const rows = ['Final,D', 'Top 4,C', '2,B', '1,A'].map((row) => `2026-10-25,Cup,${row},W`);
+    await importResults(services, ['Date,Event,Round,Opponent,Result', ...rows].join('\n'));
+    const matches = await oldestFirst();
+    expect(matches.map(({ round, oppName }) => round + oppName).join()).toBe('1A,2B,3C,4D');
+    expect(matches.map(({ startedAt }) => dayOf(startedAt))).toEqual(Array(4).fill('2026-10-25'));
+  });
+
+  test('numbered games against one opponent are one match', async () => {
+    const rows = ['1,Mira,W,a', '2,Mira,L,b', '3,Mira,W,c', '1,Mira,L,', '2,Jon,W,'];
+    const text = ['Game,Opponent,Result,Note,Date', ...rows.map((row) => `${row},2026-10-03`)];
+    await importResults(services, text.join('\n'));
+    expect((await oldestFirst()).map(recordText)).toEqual(['2-1', '0-1', '1-0']);
+    expect(dump().games.map((game) => game.note).join('')).toBe('bc');
+  });
+
+  test('long event names keep their end', async () => {
+    const rows = [1, 2].map((n) => `2026-10-03,W,${'Very long name '.repeat(6)}Flight ${n}`);
+    const { plan } = await importResults(services, ['Date,Result,Event', ...rows].join('\n'));
+    expect(plan.records.events.map(({ name }) => name.slice(-8))).toEqual(['Flight 1', 'Flight 2']);
+  });
+
+  test('each one that cannot be read is listed with its line and reason', async () => {
+    const text = `Season
+
+Date,Opponent,Result,Round,Note
+2026-10-03,Mira,W,1,"two
+lines"
+2026-02-30,Mira,W,1,
+2026-10-03,Mira,,1,
+2026-10-03,Mira,maybe,1,
+2026-10-03,${'x'.repeat(61)},W,1,
+2026-10-03,Mira,W,100,
+2026-10-03,Holt, Mira,W,1,note`;
+    const { unreadable, report } = await importResults(services, text);
+    expect(report.added.matches).toBe(1);
+    expect(unreadable).toEqual([
+      { place: 6, problem: { kind: 'unreadable', field: 'date', text: '2026-02-30' } },
+      { place: 7, problem: { kind: 'missing', field: 'result' } },
+      { place: 8, problem: { kind: 'unreadable', field: 'result', text: 'maybe' } },
+      { place: 9, problem: { kind: 'tooLong', field: 'oppName', max: 60 } },
+      { place: 10, problem: { kind: 'unreadable', field: 'round', text: '100' } },
+      { place: 11, problem: { kind: 'cellCount' } },
+    ]);
+  });
+
+  test('so is each record of FaB Stats', async () => {
+    const good = { id: 'a', date: '2026-10-03', heroPlayed: 'Kano', result: 'win', notes: 'Fun' };
+    const matches = [good, { ...good, id: 'b', date: 5 }, null, good];
+    const { unreadable, plan } = await importResults(services, JSON.stringify({ matches }));
+    expect(plan.records.matches).toMatchObject([{ note: 'Fun', eventId: null }]);
+    expect(unreadable).toEqual([
+      { place: 2, problem: { kind: 'wrongType', key: 'date' } },
+      { place: 3, problem: { kind: 'notARecord' } },
+      { place: 4, problem: { kind: 'repeated' } },
+    ]);
+  });
+});
+
+describe('hero names', () => {
+  const sheet = (name, format) => `Date;Hero;Format;Result\n2026-10-03;${name};${format};W`;
+
+  test.each([
+    ['dash io', 'Blitz', 'dash-io'],
+    ['vetreidi', 'CC', 'jarl-vetreidi'],
+    ['Dori', 'CC', 'dorinthea-ironsong'],
+    ['Ira', 'Blitz', 'ira-crimson-haze'],
+    ['Ira', 'LL', 'ira-scarlet-revenger'],
+    ['Katsu', 'Blitz', 'katsu'],
+    ['Katsu', 'CC', 'katsu-the-wanderer'],
+    ['Katsu', 'Cube', 'katsu'],
+    ['Katsu', '', 'katsu'],
+    ['Ira, Crimson Haze', 'CC', 'ira-crimson-haze'],
+    ['?', 'CC', null],
+  ])('%s in "%s" is %s', async (name, format, heroId) => {
+    const { plan } = await previewResults(services, sheet(name, format));
+    expect(plan.records.matches[0].myHeroId).toBe(heroId);
+    expect(plan.heroNames.filter(({ answer }) => answer === null)).toEqual([]);
+  });
+
+  test('an ambiguous one is asked for, and no answer makes it import twice', async () => {
+    const text = sheet('Prism', 'CC');
+    const [{ key, answer, candidates }] = (await previewResults(services, text)).plan.heroNames;
+    expect(answer).toBeNull();
+    expect(candidates.map(({ id }) => id)).toEqual([
+      'prism-awakener-of-sol',
+      'prism-sculptor-of-arc-light',
+    ]);
+
+    await importResults(services, text, { heroes: { [key]: { heroId: candidates[1].id } } });
+    await importResults(services, text, { heroes: { [key]: 'new' } });
+    expect(await oldestFirst()).toMatchObject([{ myHeroId: 'prism-sculptor-of-arc-light' }]);
+  });
+
+  test('an unknown one can become a custom hero', async () => {
+    const text = sheet('Homebrew Hank', 'Blitz');
+    const { plan } = await previewResults(services, text);
+    expect(plan.records).toMatchObject({ heroes: [], matches: [{ myHeroId: null }] });
+
+    await importResults(services, text, { heroes: { [plan.heroNames[0].key]: 'new' } });
+    const hank = services.live.getState().heroes.find((hero) => !hero.builtIn);
+    expect(hank.name).toBe('Homebrew Hank');
+    expect(await oldestFirst()).toMatchObject([{ myHeroId: hank.id }]);
+  });
+});
+
+describe('bad files', () => {
+  const { rows, columns, nesting, megabytes } = FILE_LIMITS;
+
+  test.each([
+    ['\uFEFF \n', { kind: 'empty' }],
+    ['Date,Result\n', { kind: 'noRows' }],
+    ['Date,Payee,Amount\n2026-10-03,Shop,12.50', { kind: 'noTable' }],
+    ['Just a few words.', { kind: 'noTable' }],
+    ['Date,Result,Note\n2026-10-03,W,\n2026-10-03,W,"cut', { kind: 'openQuote', line: 3 }],
+    ['Date,Result,Note\n2026-10-03,W,"A" b\n2026-10-03,W,"c"', { kind: 'openQuote', line: 2 }],
+    ['{"matches": [{"heroPlayed": "Ka', { kind: 'brokenJson' }],
+    ['{"matches": [{"home": "Leeds"}]}', { kind: 'otherJson' }],
+    ['{"matches": []}', { kind: 'noRows' }],
+    ['['.repeat(nesting + 1) + ']'.repeat(nesting + 1), { kind: 'nesting', max: nesting }],
+    [`Date,Result${',x'.repeat(columns)}`, { kind: 'columns', max: columns }],
+    [`Date,Result${'\n2026-10-03,W'.repeat(rows + 1)}`, { kind: 'rows', max: rows }],
+  ])('case %# is refused with its cause', async (text, fault) => {
+    await expect(previewResults(services, text)).rejects.toMatchObject({ fault });
+  });
+
+  test.each([
+    [{ name: 'season.csv', size: megabytes * 1e6 + 1 }, 'megabytes'],
+    [{ name: 'Season.XLSX', size: 9000 }, 'workbook'],
+  ])('%j is refused unread', async (file, kind) => {
+    const read = jest.fn();
+    await expect(openResults(services, { ...file, read })).rejects.toMatchObject({
+      fault: { kind },
+    });
+    expect(read).not.toHaveBeenCalled();
+  });
+
+  test('a full disk leaves the data as it was', async () => {
+    const before = dump();
+    services.device.sqlite.failWhen = (sql) => /INSERT INTO main.games/i.test(sql);
+    await expect(importResults(services, fixture('fabstats.json'))).rejects.toThrow('full');
+    expect(dump()).toEqual(before);
+  });
+
+  test('a damaged one is refused, or gives records that the merge accepts', async () => {
+    const file = fc.constantFrom('gem-history.csv', 'fabstats.json', 'sheet-de.csv').map(fixture);
+    const byte = fc.oneof(fc.nat(255), fc.constantFrom(...Buffer.from('",;\n019-')));
+    const splice = fc.tuple(fc.nat(), fc.nat(12), fc.array(byte, { maxLength: 4 }));
+    const endings = new Set();
+
+    const damage = fc.array(splice, { minLength: 1, maxLength: 3 });
+    const property = fc.asyncProperty(file, damage, async (original, splices) => {
+      const bytes = [...original];
+      for (const [at, cut, added] of splices) bytes.splice(at % bytes.length, cut, ...added);
+      const before = dump().matches.length;
+      try {
+        const { plan, report } = await importResults(services, Uint8Array.from(bytes));
+        expect(report.added.matches).toBe(plan.records.matches.length);
+        expect(dump().matches).toHaveLength(before + report.added.matches);
+        endings.add('imported');
+      } catch (error) {
+        if (!(error instanceof FileRefusal)) throw error;
+        expect(dump().matches).toHaveLength(before);
+        endings.add('refused');
+      }
+    });
+    await fc.assert(property, { numRuns: 300 });
+    expect(endings.size).toBe(2);
+  });
+});
