@@ -1,9 +1,10 @@
 // Writes the web app to dist/, or to the folder given as the first argument.
 // BASE_PATH=/life builds it for https://example.org/life/.
 import { cpSync, globSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
-import { join, posix, sep } from 'node:path';
+import { join, posix } from 'node:path';
 
 import { runExpo } from './expo-cli';
+import { routes } from './routes';
 import { writeServiceWorker } from './service-worker';
 
 const output = process.argv[2] ?? 'dist';
@@ -31,16 +32,6 @@ function renameLibraryAssets(): void {
       code.replaceAll('/assets/node_modules/', '/assets/libraries/'),
     );
   }
-}
-
-/** `(tabs)/stats.tsx` is the route `stats`. */
-function routes(): string[] {
-  return globSync('**/*.tsx', { cwd: 'src/app' })
-    .map((file) => file.replace(/(\.web)?\.tsx$/, '').split(sep))
-    .filter((segments) => !segments.some((name) => /^[_+]/.test(name)))
-    .map((segments) => segments.filter((name) => name !== 'index' && !name.startsWith('(')))
-    .map((segments) => segments.join('/'))
-    .filter((route) => route !== '');
 }
 
 /** A plain static server has no fallback page, so each route gets a copy of its own. */
