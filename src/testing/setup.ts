@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import 'react-native-gesture-handler/jestSetup';
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 fc.configureGlobal({ seed: 20270106 });
 

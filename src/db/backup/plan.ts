@@ -1,5 +1,10 @@
-import { COUNTED, type Counted, type Counts } from '@/domain/backup/report';
-import type { GuideConflict, ImportReport } from '@/domain/backup/report';
+import {
+  COUNTED,
+  type Counted,
+  type Counts,
+  GuideConflict,
+  ImportReport,
+} from '@/domain/backup/report';
 import type { Db } from '../schema';
 import { numberFrom, run } from './run';
 

@@ -43,10 +43,16 @@ test.each([
   expect(readDate(text, 'dayFirst')).toEqual({ day: '2026-10-03', at });
 });
 
-test.each(['30.02.2026', '3.10.', '26-10-03', '2-1-1', '3.10.202', '2026-10-03 25:00', 'soon', '7'])(
-  '%s is no date',
-  (text) => expect(readDate(text, 'dayFirst')).toBeNull(),
-);
+test.each([
+  '30.02.2026',
+  '3.10.',
+  '26-10-03',
+  '2-1-1',
+  '3.10.202',
+  '2026-10-03 25:00',
+  'soon',
+  '7',
+])('%s is no date', (text) => expect(readDate(text, 'dayFirst')).toBeNull());
 
 describe('the order of day and month', () => {
   test('is settled for the whole column by one date', () => {

@@ -33,7 +33,9 @@ async function touch(zone, eventType) {
     allTouches: touches,
     changedTouches: touches,
   };
-  await fireEvent(screen.getByTestId(zone), 'gestureHandlerTouchEvent', { nativeEvent: event });
+  let detector = screen.getByTestId(zone);
+  while (!detector.props.onGestureHandlerTouchEvent) detector = detector.parent;
+  await act(async () => detector.props.onGestureHandlerTouchEvent({ nativeEvent: event }));
 }
 
 async function pressZone(zone, ms = 50) {

@@ -117,7 +117,13 @@ describe('with hostile text', () => {
         status: 'finished',
       })),
       games: matches.flatMap(({ games }, n) =>
-        games.map((one, i) => ({ ...one, ...lives, id: `${n}-${i}`, matchId: `-${n}`, index: i + 1 })),
+        games.map((one, i) => ({
+          ...one,
+          ...lives,
+          id: `${n}-${i}`,
+          matchId: `-${n}`,
+          index: i + 1,
+        })),
       ),
     };
   }
