@@ -165,6 +165,8 @@ test.describe('with its service worker', () => {
     const site = await goOfflineAfterOneVisit(page);
 
     await playToNineteen(page, site);
+    await tap(page, 'timer-toggle');
+    await expect(shown(page, 'timer-toggle')).toHaveAccessibleName('Pause the timer');
     await page.clock.fastForward(BLITZ_ROUND_MS);
     await expect(shown(page, 'timer')).toContainText('+');
     await expect

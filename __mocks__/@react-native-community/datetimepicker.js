@@ -1,2 +1,7 @@
-// On Android the library looks its native module up on import, and Jest has none.
-module.exports = { __esModule: true, default: () => null, DateTimePickerAndroid: { open() {} } };
+/* global jest */
+// On Android the library throws at import without its native module, so every test gets this one.
+import { View } from 'react-native';
+
+export default View;
+
+export const DateTimePickerAndroid = { open: jest.fn() };

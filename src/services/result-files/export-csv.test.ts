@@ -11,7 +11,7 @@ import { mergeRecords } from '../backup/import';
 import { addBye } from '../events';
 import { csvFile } from './export-csv';
 
-jest.mock('@/platform/files/files', () => require('@/platform/files/fake'));
+jest.mock('@/platform/files/files', () => jest.requireActual('@/platform/files/fake'));
 
 afterEach(() => i18n.changeLanguage('en'));
 

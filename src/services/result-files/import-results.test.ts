@@ -11,7 +11,7 @@ import { openTestServices } from '@/testing/play';
 import { fixture, importResults, previewResults } from '@/testing/result-files';
 import { openResults } from './open-results';
 
-jest.mock('@/platform/files/files', () => require('@/platform/files/fake'));
+jest.mock('@/platform/files/files', () => jest.requireActual('@/platform/files/fake'));
 
 let services;
 beforeEach(async () => {

@@ -3,7 +3,7 @@ import { fileOf, files } from '@/platform/files/fake';
 import { press, renderApp } from '@/testing/render-app';
 import { fixture } from '@/testing/result-files';
 
-jest.mock('@/platform/files/files', () => require('@/platform/files/fake'));
+jest.mock('@/platform/files/files', () => jest.requireActual('@/platform/files/fake'));
 
 async function choose(content) {
   files.picked = fileOf(content, 'season.csv');
