@@ -153,7 +153,12 @@ const SOURCES: Record<TableList, Source> = {
 
 type Write = (text: string) => Promise<void>;
 
-async function writeRecords(db: Db, source: Source, write: Write, onPage: OnProgress) {
+async function writeRecords(
+  db: Db,
+  source: Source,
+  write: Write,
+  onPage: OnProgress,
+): Promise<void> {
   const { table, json, where = 'true', rowsPerPage = ROWS_PER_PAGE } = source;
   const total = await numberFrom(db, `SELECT count(*) FROM ${table} WHERE ${where}`);
   const nextPage = `SELECT group_concat(${json}, '${SEPARATOR}') AS text, max(rowid) AS last

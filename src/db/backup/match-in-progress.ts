@@ -1,7 +1,6 @@
 import type { CheckedRecord } from '@/domain/backup/records';
-import { lifeIn } from '@/domain/hero';
+import { assumedLife } from '@/domain/finished-match';
 import { SIDES } from '@/domain/results';
-import { PLAIN_SEAT } from '@/domain/table';
 import { pause } from '@/domain/timer';
 import { insertCounter } from '../counters';
 import type { Db, Flag } from '../schema';
@@ -22,10 +21,8 @@ async function openNextGame(db: Db, matchId: string, now: number): Promise<void>
     .selectAll()
     .where('id', '=', matchId)
     .executeTakeFirstOrThrow();
-  const lifeOf = (heroId: string | null): number => {
-    const hero = heroes.find(({ id }) => id === heroId);
-    return (hero && lifeIn(hero, match.formatId)) ?? PLAIN_SEAT.startLife;
-  };
+  const lifeOf = (heroId: string | null): number =>
+    assumedLife(heroes.find(({ id }) => id === heroId) ?? null, match.formatId);
   await run(
     db,
     `INSERT INTO main.games (id, matchId, number, startLifeMe, startLifeOpp, startedAt)

@@ -2,8 +2,8 @@ import {
   COUNTED,
   type Counted,
   type Counts,
-  GuideConflict,
-  ImportReport,
+  type GuideConflict,
+  type ImportReport,
 } from '@/domain/backup/report';
 import type { Db } from '../schema';
 import { numberFrom, run } from './run';

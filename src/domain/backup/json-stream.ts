@@ -34,7 +34,7 @@ function wholeElements(text: string): unknown[] | null {
 }
 
 /**
- * Reads an object of long arrays, and keeps none of it. The tokenizer alone is ten times slower
+ * Reads an object of long arrays, and keeps none of it. The tokenizer alone is far slower
  * than `JSON.parse`, so it only finds where an element ends. The run of whole elements from there
  * goes to `JSON.parse`, and the tokenizer resumes behind it, none the wiser.
  */
@@ -44,7 +44,8 @@ export function jsonStream(listener: JsonListener): JsonStream {
   let key = '';
   let previousText: unknown;
   let atEndOfElement = false;
-  let sinceLastElement = 0;
+  /** What was read since the element's opening brace, or since the element before. */
+  let elementText = '';
   let failure: unknown;
 
   parser.onError = (error) => {
@@ -52,7 +53,7 @@ export function jsonStream(listener: JsonListener): JsonStream {
   };
 
   parser.onToken = ({ token, value }) => {
-    atEndOfElement = false;
+    if (depth === ELEMENT_DEPTH && token === TokenType.LEFT_BRACE) elementText = '{';
     if (depth === 0 && token !== TokenType.LEFT_BRACE) throw new Error('Not an object.');
     if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) depth++;
     if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) depth--;
@@ -63,28 +64,30 @@ export function jsonStream(listener: JsonListener): JsonStream {
 
   parser.onValue = ({ value, parent, key: name, stack }) => {
     if (!parent || stack.length > ELEMENT_DEPTH) return;
-    sinceLastElement = 0;
     if (Array.isArray(parent)) {
       parent.pop();
-      atEndOfElement = typeof value === 'object' && value !== null;
-      listener.element(key, value);
+      atEndOfElement = typeof value === 'object' && value !== null && !Array.isArray(value);
+      // The tokenizer's own strings lose U+FEFF, which it takes for a byte-order mark.
+      listener.element(key, atEndOfElement ? JSON.parse(elementText) : value);
     } else {
       delete parent[String(name)];
       if (stack.length === 1) listener.member(key, value);
     }
+    elementText = '';
   };
 
-  /** Stops at the first closing brace, where an element may end. Returns how far it got. */
+  /** Stops after the first brace, where an element may begin or end. Returns how far it got. */
   function tokenize(text: string, from: number): number {
-    const to = text.indexOf('}', from) + 1 || text.length;
-    sinceLastElement += to - from;
-    // The tokenizer would drop this character at the start of a string, as a byte-order mark.
-    parser.write(text.slice(from, to).replaceAll('\uFEFF', '\\uFEFF'));
+    const brace = /[{}]/g;
+    brace.lastIndex = from;
+    const piece = text.slice(from, brace.test(text) ? brace.lastIndex : text.length);
+    elementText += piece;
+    parser.write(piece);
     if (failure) throw failure;
-    if (sinceLastElement > FILE_LIMITS.recordCharacters) {
+    if (elementText.length > FILE_LIMITS.recordCharacters) {
       throw new BadFile({ kind: 'recordTooLarge' });
     }
-    return to;
+    return from + piece.length;
   }
 
   function parseRun(text: string, from: number): number {
@@ -106,7 +109,7 @@ export function jsonStream(listener: JsonListener): JsonStream {
       for (let at = 0; at < text.length;) {
         atEndOfElement = false;
         at = tokenize(text, at);
-        if (!atEndOfElement || triedIn === key || text[at - 1] !== '}') continue;
+        if (!atEndOfElement || triedIn === key) continue;
         triedIn = key;
         at = parseRun(text, at);
       }

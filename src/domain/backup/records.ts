@@ -20,7 +20,8 @@ const FROM_ONE: Range = { min: 1, max: AMOUNT.max };
 const MILLISECONDS: Range = { min: -1e15, max: 1e15 };
 const SECONDS: Range = { min: -1e12, max: 1e12 };
 
-const ISO_INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d(:\d\d(\.\d+)?)?(Z|[+-]\d\d:\d\d)?$/;
+const ISO_INSTANT =
+  /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?)(?:(Z)|([+-]\d\d):?(\d\d))?$/;
 const FOUR_DIGIT_YEARS: Range = { min: -62_167_219_200_000, max: 253_402_300_799_999 };
 
 function whole(range: Range): v.GenericSchema<number> {
@@ -31,8 +32,20 @@ function whole(range: Range): v.GenericSchema<number> {
 
 /** NaN for what is not an ISO instant. `Date.parse` alone would make March of 30 February. */
 function parseInstant(text: string): number {
-  const exists = ISO_INSTANT.test(text) && (text.slice(8, 10) <= '28' || isDay(text.slice(0, 10)));
-  return exists ? Date.parse(text) : NaN;
+  const [, day, time, utc = '', hours, minutes] = ISO_INSTANT.exec(text) ?? [];
+  if (!day || (day.slice(8) > '28' && !isDay(day))) return NaN;
+  // The one spelling that every JavaScript engine must read.
+  return Date.parse(`${day}T${time}${hours ? `${hours}:${minutes}` : utc}`);
+}
+
+/** One of these words, whatever its letter case and the spaces around it. */
+function oneOf<const Word extends string>(words: readonly Word[]): v.GenericSchema<Word> {
+  const byLowerCase = new Map(words.map((word) => [word.toLowerCase(), word]));
+  return v.pipe(
+    v.custom<Word>((value) => typeof value === 'string'),
+    v.transform((word) => byLowerCase.get(word.trim().toLowerCase()) ?? word),
+    v.picklist(words),
+  );
 }
 
 const instant = v.pipe(
@@ -50,7 +63,7 @@ const id = v.pipe(
 );
 
 const note = v.nullish(textField(MAX_LENGTH.note), '');
-const side = v.picklist(SIDES);
+const side = oneOf(SIDES);
 const optionalName = optionalField(nameField());
 
 /** Null when absent. */
@@ -85,7 +98,7 @@ const event = v.object({
   name: nameField(),
   date: dayField,
   formatId: id,
-  status: v.picklist(['open', 'closed']),
+  status: oneOf(['open', 'closed']),
 });
 
 const match = v.object({
@@ -97,7 +110,7 @@ const match = v.object({
   eventId: added(id),
   startedAt: instant,
   endedAt: added(instant),
-  status: v.picklist(['inProgress', 'finished']),
+  status: oneOf(['inProgress', 'finished']),
   note,
   round: added(whole(RANGE.round)),
   bye: v.optional(v.boolean(), false),
@@ -116,7 +129,7 @@ const game = v.object({
   index: whole(FROM_ONE),
   startLifeMe: whole(RANGE.startLife),
   startLifeOpp: whole(RANGE.startLife),
-  outcome: v.nullable(v.picklist(OUTCOMES)),
+  outcome: v.nullable(oneOf(OUTCOMES)),
   note,
   endedAt: added(instant),
   startedAt: added(instant),
@@ -203,7 +216,7 @@ export type BackupRecords = { [List in ListName]?: BackupRecord<List>[] };
 export const HEADER = v.object({
   schemaVersion: v.literal(SCHEMA_VERSION),
   exportedAt: added(instant),
-  kind: v.optional(v.picklist(BACKUP_KINDS), 'profile'),
+  kind: v.optional(oneOf(BACKUP_KINDS), 'profile'),
 });
 
 export type Header = v.InferOutput<typeof HEADER>;

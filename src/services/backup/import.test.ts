@@ -1,0 +1,200 @@
+import { files } from '@/platform/files/fake';
+import {
+  backup,
+  exported,
+  merge,
+  phoneAtExport,
+  preview,
+  replace,
+  servicesWith,
+} from '@/testing/backups';
+import { settle } from '@/testing/fake-device';
+import { storedGuides, writeGuide } from '@/testing/guides';
+import { gameKey, openTestServices, playMatch, SETUP, totals } from '@/testing/play';
+import { changeLife, undoLife } from '../life';
+import { finishMatch, startMatch } from '../match';
+import { openQuickGame } from '../quick-game';
+import { startTimer } from '../timer/commands';
+import { mergeFile, replaceWithFile } from './import';
+import { readStatus } from './status';
+
+jest.mock('@/platform/files/files', () => jest.requireActual('@/platform/files/fake'));
+
+const open = () => openTestServices(phoneAtExport());
+const rows = ({ device }) => device.sqlite.dump();
+const state = ({ live }) => live.getState();
+
+beforeEach(() => files.kept.clear());
+afterEach(() => jest.restoreAllMocks());
+
+describe('a merge', () => {
+  test('keeps a match that is present, and the catalog as it is', async () => {
+    const services = await open();
+    await merge(services, backup());
+    const before = rows(services);
+    const edited = backup((file) => (file.games[0].outcome = 'win'));
+    expect(await merge(services, edited)).toMatchObject({ kept: { matches: 4, guides: 3 } });
+    expect(rows(services)).toEqual(before);
+    expect(before.formats.find(({ id }) => id === 'blitz').userMinutes).toBeNull();
+    expect(state(services).settings.sound).toBe(true);
+  });
+
+  test('takes the copy that continues the match in progress, and no other', async () => {
+    const other = await servicesWith(backup());
+    await changeLife(other, 'match', 1, -5);
+    const further = await exported(other);
+    await finishMatch(other, gameKey(other), { outcome: 'loss', number: 2 });
+    const finished = await exported(other);
+
+    const services = await servicesWith(backup());
+    expect((await merge(services, further)).continued).toBe(true);
+    expect((await merge(services, backup())).continued).toBe(false);
+    expect(totals(services)).toEqual([19, 15]);
+    expect((await merge(services, finished)).continued).toBe(true);
+    expect(state(services)).toMatchObject({ match: null, timers: { match: null } });
+
+    const diverged = await servicesWith(backup());
+    await undoLife(diverged, 'match', 'event');
+    expect((await merge(diverged, finished)).continued).toBe(false);
+    expect(totals(diverged)).toEqual([18, 20]);
+  });
+
+  test('skips a second match in progress', async () => {
+    const services = await open();
+    const id = await startMatch(services, SETUP);
+    const report = await merge(services, backup());
+    expect(report).toMatchObject({ added: { matches: 3 }, skippedInProgress: 1 });
+    expect(state(services)).toMatchObject({
+      match: { id },
+      timers: { match: { startedAt: null } },
+    });
+  });
+
+  test('opens the next game of a match that has none on the table', async () => {
+    const services = await servicesWith(backup((file) => (file.games[3].outcome = 'loss')));
+    expect(state(services).match.game).toMatchObject({ number: 3, outcome: null, startLifeMe: 18 });
+  });
+
+  test('leaves the quick game on its table, and pauses its timer for that of a match', async () => {
+    const services = await open();
+    await openQuickGame(services);
+    await changeLife(services, 'quick', 0, -5);
+    await startTimer(services, 'quick');
+    expect(await exported(services)).toMatchObject({ games: [], lifeEvents: [], timerStates: [] });
+
+    await merge(services, backup());
+    await settle();
+    expect(totals(services, 'quick')).toEqual([15, 20]);
+    expect(state(services).timers.quick.startedAt).toBeNull();
+    expect(state(services).timers.match.startedAt).not.toBeNull();
+  });
+
+  test('keeps the text of a guide unless the file’s is chosen', async () => {
+    const services = await servicesWith(backup());
+    const edited = backup((file) => Object.assign(file.guides[2], { id: 'x', text: 'Go first.' }));
+    const { guideConflicts } = await merge(services, edited);
+    expect(guideConflicts).toMatchObject([{ localText: 'Go second.', fileText: 'Go first.' }]);
+    expect(rows(services).guides[2].text).toBe('Go second.');
+    await merge(services, edited, { takeGuideIds: [guideConflicts[0].id] });
+    expect(storedGuides(services.device).slice(2)).toEqual([['hero-warden', null, 'Go first.']]);
+  });
+
+  test('imports a match whose event is nowhere without one', async () => {
+    const services = await open();
+    const report = await merge(
+      services,
+      backup((file) => file.events.shift()),
+    );
+    expect(report.withoutEvent).toBe(2);
+    expect(rows(services).matches.map((m) => m.eventId)).toEqual([null, null, null, 'event-cube']);
+  });
+
+  test('gives a person one spelling, the device’s if it has one', async () => {
+    const services = await open();
+    await playMatch(services, { oppName: 'ZOË' });
+    await merge(
+      services,
+      backup((file) => (file.matches[3].oppName = ' JO\u0308RG')),
+    );
+    const names = rows(services).matches.map(({ oppName }) => oppName);
+    expect(names).toEqual(['ZOË', null, 'Jörg', 'ZOË', 'Jörg']);
+  });
+
+  test('of a file that reuses the ids of games and life events can be exported again', async () => {
+    const services = await servicesWith(backup());
+    await merge(services, JSON.stringify(backup()).replaceAll('match-timed', 'another-match'));
+    const copy = await servicesWith(await exported(services));
+    expect(rows(copy).lifeEvents).toHaveLength(8);
+  });
+
+  test('orders a log without numbers as the file does, and keeps a total that disagrees', async () => {
+    const services = await servicesWith(
+      backup((file) => {
+        for (const event of file.lifeEvents.reverse()) delete event.seq;
+        file.lifeEvents.at(-1).lifeAfter = 77;
+      }),
+    );
+    const log = rows(services).lifeEvents.slice(0, 3);
+    expect(log.map(({ lifeAfter }) => lifeAfter)).toEqual([8, 21, 77]);
+  });
+});
+
+describe('a replace', () => {
+  test('first keeps a safety copy, which brings everything back', async () => {
+    const services = await open();
+    await playMatch(services, { changes: [[0, -1]] });
+    await writeGuide(services, 'Mine.');
+    const before = await exported(services);
+    await replace(services, backup());
+    expect(rows(services).matches).toHaveLength(4);
+
+    const { safetyCopy } = await readStatus(services.db);
+    await replace(services, files.kept.get(safetyCopy.name));
+    expect(await exported(services)).toEqual(before);
+    expect([...files.kept.keys()]).toEqual([(await readStatus(services.db)).safetyCopy.name]);
+  });
+
+  test('does not start unless the safety copy is written', async () => {
+    const services = await open();
+    await playMatch(services);
+    const before = rows(services);
+    jest.spyOn(files, 'keep').mockRejectedValue(new Error('No space left'));
+    await expect(replace(services, backup())).rejects.toThrow('No space left');
+    expect(rows(services)).toEqual(before);
+  });
+
+  test('from a history leaves guides and settings alone', async () => {
+    const history = await exported(await servicesWith(backup()), 'history');
+    expect(Object.keys(history)).not.toContain('guides');
+    const services = await open();
+    await playMatch(services);
+    await writeGuide(services, 'Mine.');
+    await replace(services, history);
+    expect(rows(services).matches).toHaveLength(4);
+    expect(storedGuides(services.device)).toEqual([['dorinthea', null, 'Mine.']]);
+    expect(state(services).settings.sound).toBe(true);
+  });
+});
+
+test.each([
+  ['merge', (services) => mergeFile(services)],
+  ['replace', replaceWithFile],
+])('a %s that fails at any statement changes nothing, and can be tried again', async (_, apply) => {
+  const services = await open();
+  await playMatch(services);
+  await replace(services, await exported(services));
+  const { sqlite } = services.device;
+  const before = { rows: rows(services), kept: [...files.kept.keys()] };
+  const staged = await preview(services, backup());
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+
+  let failures = 0;
+  for (; ; failures++) {
+    let statement = 0;
+    sqlite.failWhen = () => statement++ === failures;
+    if (await apply(services, staged).catch(() => null)) break;
+    expect({ rows: rows(services), kept: [...files.kept.keys()] }).toEqual(before);
+  }
+  expect(failures).toBeGreaterThan(20);
+  expect(totals(services)).toEqual([19, 20]);
+});

@@ -1,0 +1,50 @@
+/** For tests that replace '@/platform/files/files' with the fake. */
+import { readFileSync } from 'node:fs';
+import { fileOf, files } from '@/platform/files/fake';
+import { exportBackup } from '@/services/backup/export';
+import { mergeFile, previewFile, replaceWithFile } from '@/services/backup/import';
+import { fakeDevice } from './fake-device';
+import { openTestServices } from './play';
+
+/** Frozen: every later version of the app must still import it whole. */
+export const VERSION_1 = readFileSync('fixtures/backup/version-1.json', 'utf8');
+
+/** A copy of that backup, after `change`. */
+export function backup(change = (_file) => {}) {
+  const file = JSON.parse(VERSION_1);
+  change(file);
+  return file;
+}
+
+/** A phone at the moment of that export, so that the backup's timer has not run out. */
+export function phoneAtExport() {
+  const phone = fakeDevice();
+  phone.clock.jump(Date.parse(backup().exportedAt) - phone.clock.now());
+  return phone;
+}
+
+/** Takes a backup as an object, as text or as bytes. */
+export function preview(services, file) {
+  const isContent = typeof file === 'string' || ArrayBuffer.isView(file);
+  return previewFile(services, fileOf(isContent ? file : JSON.stringify(file)));
+}
+
+export async function merge(services, file, options?) {
+  await preview(services, file);
+  return mergeFile(services, options);
+}
+
+export async function replace(services, file) {
+  return replaceWithFile(services, await preview(services, file));
+}
+
+export async function servicesWith(file) {
+  const services = await openTestServices(phoneAtExport());
+  await replace(services, file);
+  return services;
+}
+
+export async function exported(services, kind = 'profile') {
+  await exportBackup(services, kind, 'share');
+  return JSON.parse(files.sent.pop().text);
+}
