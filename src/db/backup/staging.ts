@@ -92,7 +92,7 @@ export class Stager {
 
   /** One statement for a whole batch is forty times faster than one for each row. */
   private async insert(table: Table, rows: unknown[][]): Promise<void> {
-    const values = ['position', ...COLUMNS[table]].map((_, place) => `value ->> ${place}`);
+    const values = ['position', ...COLUMNS[table]].map((_, place) => `value ->> '$[${place}]'`);
     const insert = `INSERT INTO staged.${table} SELECT ${values} FROM jsonb_each(?)`;
     await run(this.db, insert, JSON.stringify(rows));
   }

@@ -13,8 +13,8 @@ interface Source {
 /** Takes the records that were read, and the part of the file that is done, from 0 to 1. */
 type Sink = (batches: Batch[], done: number) => Promise<void>;
 
-/** Small enough to be parsed and checked within a frame or two. */
-const CHUNK_BYTES = 256 * 1024;
+/** Small enough to be parsed and checked between two frames of the progress bar. */
+const CHUNK_BYTES = 512 * 1024;
 
 /** Any of these marks a file as meant for this reader. Other apps' exports have `matches` too. */
 const OWN_KEYS = ['schemaVersion', 'games', 'lifeEvents', 'timerStates'];
@@ -115,17 +115,15 @@ function inBackground<Value>(work: Promise<Value>): Promise<Value> {
   return work;
 }
 
-/** While one chunk is parsed here, the disk reads the next and the database stores the last. */
+/** While one chunk is parsed here, the database stores the last on its own thread. */
 async function readChunks(source: Source, reader: BackupReader, sink: Sink): Promise<void> {
-  let reading = source.read(0, CHUNK_BYTES);
   let storing = Promise.resolve();
   try {
-    for (let end = CHUNK_BYTES; end - CHUNK_BYTES < source.size; end += CHUNK_BYTES) {
-      const bytes = await reading;
-      if (end < source.size) reading = inBackground(source.read(end, CHUNK_BYTES));
-      const batches = reader.take(bytes);
+    for (let offset = 0; offset < source.size; offset += CHUNK_BYTES) {
+      // Waiting for the disk lets the last chunk leave for the database before this one is parsed.
+      const batches = reader.take(await source.read(offset, CHUNK_BYTES));
       await storing;
-      storing = inBackground(sink(batches, Math.min(1, end / source.size)));
+      storing = inBackground(sink(batches, Math.min(1, (offset + CHUNK_BYTES) / source.size)));
     }
   } finally {
     await storing;
