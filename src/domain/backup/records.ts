@@ -9,7 +9,7 @@ import { storable } from '../text';
 export const SCHEMA_VERSION = 1;
 
 /** A history has no guides and no settings. */
-export const BACKUP_KINDS = ['profile', 'history'] as const;
+const BACKUP_KINDS = ['profile', 'history'] as const;
 export type BackupKind = (typeof BACKUP_KINDS)[number];
 
 const MAX_ID_LENGTH = 500;

@@ -144,19 +144,12 @@ async function stageRecords(db: Db, stager: Stager, records: BackupRecords): Pro
   await checkReferences(db);
 }
 
-/** What `mergeRecords` would do. Both check the records as a file's, and throw a `BadFile`. */
-export function previewRecords(services: Services, records: BackupRecords): Promise<ImportReport> {
-  return stage(services, async (db, stager) => {
-    await stageRecords(db, stager, records);
-    return (await planMerge(db)).report;
-  });
-}
-
+/** Checks records that were made in memory as it does a file's, and may throw a `BadFile`. */
 export async function mergeRecords(
   services: Services,
   records: BackupRecords,
   onProgress?: OnProgress,
 ): Promise<ImportReport> {
-  await previewRecords(services, records);
+  await stage(services, (db, stager) => stageRecords(db, stager, records));
   return mergeFile(services, { onProgress });
 }
