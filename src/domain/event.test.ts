@@ -23,16 +23,16 @@ test('a record counts matches, with a bye as a win and level games as a draw', (
   expect(matchRecord(rounds)).toEqual({ wins: 2, losses: 1, draws: 1 });
 });
 
-test('every round with a result is in the record once', () => {
-  fc.assert(
+test('every round with a result is in the record once', async () => {
+  await fc.assert(
     fc.property(anySummaries, (rounds) => {
       expect(played(matchRecord(rounds))).toBe(rounds.length);
     }),
   );
 });
 
-test('numbered rounds ascend, and the rest follow by time', () => {
-  fc.assert(
+test('numbered rounds ascend, and the rest follow by time', async () => {
+  await fc.assert(
     fc.property(anySummaries, (matches) => {
       const ordered = inRoundOrder(matches);
       const numbers = matches.flatMap((match) => match.round ?? []).sort((a, b) => a - b);
@@ -43,8 +43,8 @@ test('numbered rounds ascend, and the rest follow by time', () => {
   );
 });
 
-test('the next round comes after all others, numbered or not', () => {
-  fc.assert(
+test('the next round comes after all others, numbered or not', async () => {
+  await fc.assert(
     fc.property(anySummaries, (rounds) => {
       const { round } = nextRound(event(rounds));
       expect(round).toBeGreaterThan(rounds.length);

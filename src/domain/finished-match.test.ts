@@ -5,8 +5,8 @@ import { assumedLife, movedTo } from './finished-match';
 const NOW = new Date(2026, 11, 1, 9).getTime();
 const pastInstant = fc.integer({ min: new Date(2025, 0, 1).getTime(), max: NOW });
 
-test('a match that is moved lands on that local day, and never in the future', () => {
-  fc.assert(
+test('a match that is moved lands on that local day, and never in the future', async () => {
+  await fc.assert(
     fc.property(pastInstant, pastInstant, (at, target) => {
       const moved = movedTo(dayOf(target), at, NOW);
       expect(dayOf(moved)).toBe(dayOf(target));

@@ -12,7 +12,7 @@ const guide = (id, against = {}, myHeroId = 'mine') => ({
   ...against,
 });
 
-test('the guides that apply come most specific first, in whatever order they are stored', () => {
+test('the guides that apply come most specific first, in whatever order they are stored', async () => {
   const all = [
     guide('hero', { oppHeroId: 'marlynn' }),
     guide('pirate', { oppClass: 'Pirate' }),
@@ -22,7 +22,7 @@ test('the guides that apply come most specific first, in whatever order they are
     guide('katsu', { oppHeroId: 'katsu' }),
     guide('for another', { oppClass: 'Pirate' }, 'another'),
   ];
-  fc.assert(
+  await fc.assert(
     fc.property(fc.shuffledSubarray(all, { minLength: all.length }), (guides) => {
       const against = (theirs) => guidesFor(guides, 'mine', theirs).map(({ id }) => id);
       expect(against(hero('marlynn', 'Pirate', 'Ranger'))).toEqual([
@@ -37,9 +37,9 @@ test('the guides that apply come most specific first, in whatever order they are
   );
 });
 
-test('joining keeps both texts, and joining again adds nothing', () => {
+test('joining keeps both texts, and joining again adds nothing', async () => {
   const text = fc.string({ unit: fc.constantFrom('a', 'b', '\n', '\n\n'), maxLength: 8 });
-  fc.assert(
+  await fc.assert(
     fc.property(text, text, (first, second) => {
       const joined = joinTexts(first, second);
       expect(joined).toContain(first.trim());

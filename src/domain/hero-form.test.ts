@@ -12,9 +12,9 @@ function check(changes, edited = null) {
   return result.success ? result.output : readProblem(result.issues[0].message).kind;
 }
 
-test('opening a hero and saving it changes nothing', () => {
+test('opening a hero and saving it changes nothing', async () => {
   const lives = fc.dictionary(fc.constantFrom(...FORMATS), fc.constantFrom(1, 20, 99));
-  fc.assert(
+  await fc.assert(
     fc.property(lives, fc.shuffledSubarray(['Pirate', 'Ranger']), (lifeByFormat, classes) => {
       const details = { name: 'Test Knight', classes, lifeByFormat };
       const hero = { ...details, id: 'own', builtIn: false };

@@ -23,8 +23,8 @@ test('names that start with the query come before classes that hold it', () => {
   expect(found.some((hero) => hero.classes.includes('Pirate'))).toBe(true);
 });
 
-test('every hero is found by any part of its name, in any case', () => {
-  fc.assert(
+test('every hero is found by any part of its name, in any case', async () => {
+  await fc.assert(
     fc.property(anyOf(heroes), fc.nat(30), fc.nat(30), fc.boolean(), (hero, from, length, loud) => {
       const part = hero.name.slice(from % hero.name.length).slice(0, length + 1);
       expect(names(loud ? part.toUpperCase() : part)).toContain(hero.name);
@@ -32,9 +32,9 @@ test('every hero is found by any part of its name, in any case', () => {
   );
 });
 
-test('typing on never finds more, and no hero is found twice', () => {
+test('typing on never finds more, and no hero is found twice', async () => {
   const typed = fc.string({ unit: fc.constantFrom(...'aeinrsö ,.*(\\'), maxLength: 4 });
-  fc.assert(
+  await fc.assert(
     fc.property(typed, typed, (start, more) => {
       const narrower = ids(searchHeroes(heroes, start + more));
       expect(ids(searchHeroes(heroes, start))).toEqual(expect.arrayContaining(narrower));
@@ -50,9 +50,9 @@ test('a class is found in English and as it is translated', () => {
   expect(ids(searchHeroes(heroes, 'guardian', german))).toEqual(guardians);
 });
 
-test('a format orders the picker and never drops a hero', () => {
+test('a format orders the picker and never drops a hero', async () => {
   const recents = fc.uniqueArray(anyOf(ids(heroes)), { maxLength: 20 });
-  fc.assert(
+  await fc.assert(
     fc.property(recents, anyOf(ids(formats)), (recentIds, formatId) => {
       const { recent, suited, others } = groupHeroes(heroes, recentIds, formatId);
       const suits = (hero) => lifeIn(hero, formatId) !== null;

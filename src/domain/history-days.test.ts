@@ -3,8 +3,8 @@ import { anySummaries, summary } from '@/testing/summaries';
 import { dayOf } from './days';
 import { historyItems } from './history-days';
 
-test('each match stands under the one heading of its local day, in the given order', () => {
-  fc.assert(
+test('each match stands under the one heading of its local day, in the given order', async () => {
+  await fc.assert(
     fc.property(anySummaries, (unordered) => {
       const matches = unordered.toSorted((a, b) => b.startedAt - a.startedAt);
       const items = historyItems(matches, true);

@@ -12,8 +12,8 @@ const anyEvents = fc.array(
   { maxLength: 60, size: 'max' },
 );
 
-test('both curves run from the starting life to the final total, whatever the clock did', () => {
-  fc.assert(
+test('both curves run from the starting life to the final total, whatever the clock did', async () => {
+  await fc.assert(
     fc.property(anyEvents, (events) => {
       const [mine, theirs] = lifeCurves({ startLifeMe: 20, startLifeOpp: 15, events });
       expect([mine[0], theirs[0]]).toEqual([20, 15]);
@@ -36,12 +36,12 @@ test('a burst is one step, and an undone change none', () => {
   ]);
 });
 
-test('the axis has two to six whole ticks, with zero and the highest total among or under them', () => {
+test('the axis has two to six whole ticks, with zero and the highest total among or under them', async () => {
   const extent = fc.record({
     min: fc.integer({ min: -5000, max: 1 }),
     max: fc.integer({ min: 1, max: 5000 }),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(extent, ({ min, max }) => {
       const ticks = lifeTicks({ min, max });
       expect(ticks.length).toBeGreaterThanOrEqual(2);

@@ -21,8 +21,8 @@ const logs = fc
     }));
   });
 
-test('bursts hold every event once, and never mix seats or undone events with others', () => {
-  fc.assert(
+test('bursts hold every event once, and never mix seats or undone events with others', async () => {
+  await fc.assert(
     fc.property(logs, (events) => {
       const bursts = burstsOf(events);
       expect(bursts.flatMap((burst) => burst.events).sort((a, b) => a.seq - b.seq)).toEqual(events);
@@ -35,8 +35,8 @@ test('bursts hold every event once, and never mix seats or undone events with ot
   );
 });
 
-test('the bubble and the log agree on the last burst of a seat', () => {
-  fc.assert(
+test('the bubble and the log agree on the last burst of a seat', async () => {
+  await fc.assert(
     fc.property(logs, fc.nat(2), (events, seat) => {
       const inLog = burstsOf(events).findLast((burst) => burst.seat === seat && !burst.undone);
       expect(lastBurst(events, seat)).toEqual(inLog ?? null);
@@ -44,8 +44,8 @@ test('the bubble and the log agree on the last burst of a seat', () => {
   );
 });
 
-test('undoing over and over leads back to the starting life', () => {
-  fc.assert(
+test('undoing over and over leads back to the starting life', async () => {
+  await fc.assert(
     fc.property(logs, fc.constantFrom('event', 'burst'), (events, scope) => {
       let log = events;
       let total = lifeOf(20, log, 0);

@@ -7,14 +7,14 @@ function namesOf(letters) {
   return fc.array(word, { minLength: 1, maxLength: 3 }).map((words) => words.join(' '));
 }
 
-test('case, Unicode form and stray spaces make no other person', () => {
+test('case, Unicode form and stray spaces make no other person', async () => {
   const respellings = fc.subarray([
     (text) => text.toUpperCase(),
     (text) => text.toLowerCase(),
     (text) => text.normalize('NFD'),
     (text) => ` ${text.replaceAll(' ', ' \u00a0')}\t`,
   ]);
-  fc.assert(
+  await fc.assert(
     fc.property(namesOf('abjAJöÖéßçΣσςıИи'), respellings, (known, changes) => {
       expect(nameKey(changes.reduce((text, change) => change(text), known))).toBe(nameKey(known));
     }),
@@ -25,17 +25,17 @@ test('an accent does make another person', () => {
   expect(nameKey('Jörg')).not.toBe(nameKey('Jorg'));
 });
 
-test('tidying any text a second time changes nothing', () => {
-  fc.assert(
+test('tidying any text a second time changes nothing', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'binary' }), (text) => {
       expect(tidyName(tidyName(text))).toBe(tidyName(text));
     }),
   );
 });
 
-test('a known person is suggested from any start of their name, in any case', () => {
+test('a known person is suggested from any start of their name, in any case', async () => {
   const known = fc.uniqueArray(namesOf('abjAJöÖéßçØðИи'), { minLength: 1, maxLength: 8 });
-  fc.assert(
+  await fc.assert(
     fc.property(known, fc.nat(8), (names, length) => {
       const typed = names[0].slice(0, length).toUpperCase();
       fc.pre(typed !== names[0]);

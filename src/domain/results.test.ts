@@ -22,8 +22,8 @@ test('a match goes to whoever won more games, and a bye is a win', () => {
   expect([record(3, 1), record(3, 1, 1)].map(recordText)).toEqual(['3-1', '3-1-1']);
 });
 
-test('the ends of an interval are the rates from which the record lies 1.96 deviations', () => {
-  fc.assert(
+test('the ends of an interval are the rates from which the record lies 1.96 deviations', async () => {
+  await fc.assert(
     fc.property(anyRecord, ({ wins, losses, draws }) => {
       fc.pre(wins > 0 && losses > 0);
       const n = wins + losses + draws;

@@ -17,8 +17,8 @@ test('55 minutes, paused after 20, resume at 35', () => {
   expect(clockText(observe(resumed, 90 * MINUTE_MS).remainingMs)).toBe('35:00');
 });
 
-test('whatever the clock does, the time left never grows', () => {
-  fc.assert(
+test('whatever the clock does, the time left never grows', async () => {
+  await fc.assert(
     fc.property(fc.array(fc.integer({ min: -1e8, max: 1e8 })), (readings) => {
       let timer = start(newTimer(35), 0);
       for (const now of readings) {
@@ -30,8 +30,8 @@ test('whatever the clock does, the time left never grows', () => {
   );
 });
 
-test('the text changes exactly when the next tick is due', () => {
-  fc.assert(
+test('the text changes exactly when the next tick is due', async () => {
+  await fc.assert(
     fc.property(fc.integer({ min: -1e7, max: 1e7 }), (ms) => {
       const wait = untilNextSecond(ms);
       expect(clockText(ms - wait + 1)).toBe(clockText(ms));

@@ -2,12 +2,12 @@ import * as fc from 'fast-check';
 import { FILLS } from '@/ui/theme';
 import { colorDistance, panelColors } from './panel-colors';
 
-test('panels are always distinct, and the first hero keeps its colour', () => {
+test('panels are always distinct, and the first hero keeps its colour', async () => {
   const wishes = fc.array(fc.option(fc.constantFrom(...Object.values(FILLS))), {
     minLength: 2,
     maxLength: 6,
   });
-  fc.assert(
+  await fc.assert(
     fc.property(wishes, (wanted) => {
       const colors = panelColors(wanted);
       const distances = colors.flatMap((a, i) =>

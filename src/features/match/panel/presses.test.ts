@@ -3,12 +3,12 @@ import { trackPresses } from './presses';
 
 jest.useFakeTimers();
 
-test('each of any overlapping presses counts once: 1 before 500 ms, 5 from then on', () => {
+test('each of any overlapping presses counts once: 1 before 500 ms, 5 from then on', async () => {
   const press = fc.record({
     at: fc.nat(1500),
     lasts: fc.oneof(fc.integer({ min: 1, max: 2000 }), fc.integer({ min: 450, max: 550 })),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(press, { maxLength: 8 }), (all) => {
       const steps = [];
       const presses = trackPresses({ step: async (size) => steps.push(size), light: () => {} });
