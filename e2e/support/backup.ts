@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { shown, tap } from './test';
+import { goHome, shown, tap } from './test';
 
 const PATIENCE = { timeout: 120_000 };
 
@@ -19,7 +19,7 @@ export async function importBackup(page: Page, file: FileToImport) {
   await chooseFile(page, file);
   await shown(page, 'import-merge').tap(PATIENCE);
   await shown(page, 'import-done').tap(PATIENCE);
-  await tap(page, 'tab-index');
+  await goHome(page);
 }
 
 /** From Settings. Resolves to the path of the download. */

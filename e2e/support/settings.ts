@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, shown, tap } from './test';
+import { expect, goHome, shown, tap } from './test';
 
 /** From any tab to Home. */
 export async function setMinutes(page: Page, formatId: string, minutes: number) {
@@ -7,5 +7,7 @@ export async function setMinutes(page: Page, formatId: string, minutes: number) 
   await shown(page, 'format-minutes').fill(`${minutes}`);
   await tap(page, 'save-format');
   await expect(shown(page, `format-row-${formatId}`)).toBeVisible();
-  await tap(page, 'back', 'tab-index');
+  await tap(page, 'back');
+  await expect(page).toHaveURL(/settings/);
+  await goHome(page);
 }

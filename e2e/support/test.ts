@@ -33,3 +33,9 @@ export const shown = (page: Page, testID: string) =>
 export async function tap(page: Page, ...testIDs: string[]) {
   for (const testID of testIDs) await shown(page, testID).tap();
 }
+
+/** The router steps back through history after the tap, which would cancel a `goto` that follows. */
+export async function goHome(page: Page) {
+  await tap(page, 'tab-index');
+  await expect(page).toHaveURL((url) => url.pathname === '/');
+}
