@@ -1,5 +1,5 @@
 /** Degrees clockwise. A panel turned by 90 is read from the left edge of the screen. */
-export type Turn = 0 | 90 | 180 | 270;
+type Turn = 0 | 90 | 180 | 270;
 
 export interface Place {
   seat: number;

@@ -1,6 +1,8 @@
 import { RANGE } from './limits';
 
 export const MINUTE_MS = 60_000;
+/** How long the alarm rings if nobody touches the screen. */
+export const RING_MS = 15_000;
 const WARNING_MS = 5 * MINUTE_MS;
 const LONGEST_SHOWN_SECONDS = 1000 * 60 - 1;
 

@@ -5,7 +5,7 @@ import { Text } from './text';
 import { RADIUS, SIZE, SPACE, themed, useColors, type Tone } from './theme';
 import { Touchable } from './touchable';
 
-export interface Segment<Value> {
+interface Segment<Value> {
   value: Value;
   label: string;
   /** Its fill when it is chosen. */

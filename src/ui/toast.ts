@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Platform } from 'react-native';
+import { announce } from './announce';
 import { sonner } from './toaster';
 
 export interface Toast {
@@ -18,8 +18,7 @@ export function divertToasts(show: (toast: Toast) => void): () => void {
 }
 
 function show(kind: Toast['kind'], message: string): void {
-  // A toast is a live region, which VoiceOver does not read.
-  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  announce(message);
   if (outlet) outlet({ kind, message });
   else sonner[kind](message, { id: message });
 }

@@ -16,7 +16,7 @@ import { readDate, readTime, type DateOrder, type Moment } from './dates';
 import { cellOf, isBlank, type Field, type RowProblem, type Sheet, type SheetRow } from './sheet';
 import { remembering } from './words';
 
-export interface RowGame {
+interface RowGame {
   number: number | null;
   outcome: Outcome | null;
   firstPlayer: Side | null;

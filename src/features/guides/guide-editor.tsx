@@ -9,7 +9,7 @@ import { MAX_LENGTH } from '@/domain/limits';
 import { discardDraft } from '@/services/guide-editing';
 import { useHero, useLive } from '@/services/live';
 import { Button } from '@/ui/button';
-import { useConfirm } from '@/ui/confirm';
+import { useConfirmDiscard } from '@/components/use-leave-guard';
 import { Screen } from '@/ui/screen';
 import { Inline, Stack } from '@/ui/stack';
 import { GuideActions } from './guide-actions';
@@ -24,7 +24,7 @@ interface Props {
 
 export function GuideEditor({ stored, usualHeroId }: Props): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const titleOf = useMatchupTitle();
   const heroes = useLive((state) => state.heroes);
   // Both stay as they were on opening, so that saving does not redraw a screen that is leaving.
@@ -38,8 +38,7 @@ export function GuideEditor({ stored, usualHeroId }: Props): ReactNode {
   const mine = useHero(guide?.myHeroId);
 
   async function discard(): Promise<void> {
-    const question = { title: t('common.unsavedTitle'), message: t('common.unsavedMessage') };
-    if (await confirm({ ...question, action: t('common.discard') })) {
+    if (await confirmDiscard()) {
       await finish((services) => discardDraft(services, opening.address));
     }
   }

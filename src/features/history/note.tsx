@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormField } from '@/components/form-field';
 import { useCommand } from '@/components/use-command';
-import { useLeaveGuard } from '@/components/use-leave-guard';
+import { useConfirmDiscard, useLeaveGuard } from '@/components/use-leave-guard';
 import { MAX_LENGTH } from '@/domain/limits';
 import { noteForm } from '@/domain/match-form';
 import type { Services } from '@/services/services';
 import { Button } from '@/ui/button';
-import { useConfirm } from '@/ui/confirm';
 import { Icon } from '@/ui/icon';
 import { Sheet } from '@/ui/sheet';
 import { Stack } from '@/ui/stack';
@@ -57,7 +56,7 @@ export function Note({ invitation, testID, ...editing }: Props): ReactNode {
 function NoteSheet({ title, note, save, onClose }: Editing & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const run = useCommand();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(noteForm),
     mode: 'onChange',
@@ -72,12 +71,7 @@ function NoteSheet({ title, note, save, onClose }: Editing & { onClose: () => vo
   });
 
   async function close(): Promise<void> {
-    const question = {
-      title: t('common.unsavedTitle'),
-      message: t('common.unsavedMessage'),
-      action: t('common.discard'),
-    };
-    if (!isDirty || (await confirm(question))) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   const footer = (

@@ -1,8 +1,7 @@
+import { RING_MS } from '@/domain/timer';
 import type { Alarm } from './contract';
 import { speaker } from './speaker';
 import { vibrateFor } from './vibration';
-
-const RING_MS = 15_000;
 
 /** What ends the ring in progress. */
 let endings: (() => void)[] = [];

@@ -1,6 +1,6 @@
 /** One phrase of the alarm sound. Vibration keeps the same beat. */
 export const PHRASE_MS = 1500;
-export const BUZZ_MS = 700;
+const BUZZ_MS = 700;
 
 /** Android reads a pattern as wait, buzz, wait, buzz. */
 export function androidPattern(buzzes: number): number[] {

@@ -1,6 +1,6 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 
-export type SqliteHandle = Pick<SQLiteDatabase, 'prepareAsync' | 'execAsync'>;
+type SqliteHandle = Pick<SQLiteDatabase, 'prepareAsync' | 'execAsync'>;
 
 export interface Storage {
   /**

@@ -1,6 +1,5 @@
+import { RING_MS } from '@/domain/timer';
 import type { Services } from '../services';
-
-const RING_MS = 15_000;
 
 export function silenceAlarm({ live }: Services): void {
   if (live.getState().ringing) live.setState({ ringing: null });

@@ -1,12 +1,13 @@
 import { memo, useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCommand } from '@/components/use-command';
 import { SIDES } from '@/domain/results';
 import type { Place } from '@/domain/seating';
 import type { TableKind } from '@/domain/table';
 import { changeLife } from '@/services/life';
 import { useLive } from '@/services/live';
+import { announce } from '@/ui/announce';
 import { RADIUS, TABLE } from '@/ui/theme';
 import type { Player } from '../players';
 import { Backdrop } from './backdrop';
@@ -33,10 +34,8 @@ export const Panel = memo(function Panel({ kind, seat, turn, player }: Props): R
     (delta: number) =>
       run(async (services) => {
         await changeLife(services, kind, seat, delta);
-        // The total is a live region, which VoiceOver does not read.
-        if (Platform.OS !== 'ios') return;
         const life = services.live.getState().tables[kind]?.seats[seat]?.life;
-        AccessibilityInfo.announceForAccessibility(t('table.total', { name, life }));
+        announce(t('table.total', { name, life }));
       }),
     [run, kind, seat, t, name],
   );

@@ -10,11 +10,12 @@ import Dices from 'lucide-react-native/icons/dices';
 import Flag from 'lucide-react-native/icons/flag';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useCommand } from '@/components/use-command';
 import { pick } from '@/domain/table';
 import { pickFirstPlayer } from '@/services/first-player';
 import { useServices } from '@/services/services';
+import { announce } from '@/ui/announce';
 import { Button } from '@/ui/button';
 import { Icon, type Glyph } from '@/ui/icon';
 import { Sheet } from '@/ui/sheet';
@@ -44,7 +45,7 @@ export function DiceSheet({ kind, onClose }: TableSheetProps): ReactNode {
 
   function show(result: Throw): void {
     haptics.heavy();
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(result.text);
+    announce(result.text);
     setThrows((throws) => [result, ...throws.slice(0, EARLIER_SHOWN)]);
   }
 

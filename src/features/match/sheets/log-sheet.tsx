@@ -2,7 +2,6 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LifeChange } from '@/components/life-log';
 import { burstsOf, signed, type Burst } from '@/domain/life';
 import { useFormats } from '@/i18n/formats';
 import { useLive } from '@/services/live';
@@ -12,6 +11,7 @@ import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { RADIUS, SIZE, SPACE, themed } from '@/ui/theme';
 import { usePlayers } from '../players';
+import { LifeChange } from './life-change';
 import type { TableSheetProps } from './sheet-props';
 
 /** The game's log as on a score pad: a column for each player, the latest burst on top. */
