@@ -80,7 +80,7 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
   },
 
   web: { output: 'single', description },
-  experiments: { baseUrl: process.env.BASE_PATH },
+  experiments: { baseUrl: process.env.BASE_PATH, chunking: { mode: 'granular' } },
 
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
