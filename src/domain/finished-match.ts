@@ -36,6 +36,7 @@ export interface GameEntry {
 /** A finished match as the player says that it went. */
 export interface MatchEntry extends Pairing {
   day: Day;
+  wentToTime: boolean;
   games: GameEntry[];
 }
 

@@ -39,6 +39,7 @@ export function matchForm(lastDay: Day): v.GenericSchema<MatchDraft, MatchEntry>
     eventId: v.nullable(v.string()),
     round: optionalField(numberField(RANGE.round)),
     day: v.pipe(dayField, v.maxValue(lastDay, problem({ kind: 'date' }))),
+    wentToTime: v.boolean(),
     games: v.array(gameForm),
   });
 }
@@ -58,6 +59,7 @@ export function draftOf(match: FinishedMatch): MatchDraft {
     eventId: match.eventId,
     round: String(match.round ?? ''),
     day: dayOf(match.startedAt),
+    wentToTime: match.wentToTime,
     games: match.bye || games.length > 0 ? games : [BLANK_GAME],
   };
 }
@@ -73,6 +75,7 @@ export function blankDraft(
     eventId: null,
     round: '',
     day,
+    wentToTime: false,
     games: [BLANK_GAME],
     ...known,
   };

@@ -64,6 +64,20 @@ test('a correction changes the pairing and the day, and keeps the length and the
   });
 });
 
+test('whether a match went to time can be corrected, and an untimed one stays untimed', async () => {
+  const services = await openTestServices();
+  const stored = () => services.device.sqlite.dump().matches.map((match) => match.wentToTime);
+  const id = await logMatch(services);
+  await logMatch(services, { wentToTime: true });
+
+  await correctMatch(services, id, entry());
+  expect(stored()).toEqual([null, 1]);
+  await correctMatch(services, id, entry({ wentToTime: true }));
+  expect(stored()).toEqual([1, 1]);
+  await correctMatch(services, id, entry({ wentToTime: false }));
+  expect(stored()).toEqual([0, 1]);
+});
+
 test('games that stay keep their log and totals, others leave no trace, all are renumbered', async () => {
   const services = await openTestServices();
   const outcome = fc.constantFrom(...OUTCOMES);

@@ -1,7 +1,7 @@
 /** Commands for finished matches. */
 import { readFinishedMatch } from '@/db/finished-match';
 import { insertGame, insertMatch, removeGame, updateGame, updateMatch } from '@/db/matches';
-import type { Db } from '@/db/schema';
+import { flag, type Db } from '@/db/schema';
 import { assumedLife, movedTo, type MatchEntry } from '@/domain/finished-match';
 import { Refusal } from './refusal';
 import type { Services } from './services';
@@ -39,14 +39,21 @@ async function saveGames(
 /** Stores a match that was played without the app. Resolves to its id. */
 export function logResult(services: Services, entry: MatchEntry): Promise<string> {
   const { clock, newId } = services.device;
-  const { day, games, ...pairing } = entry;
+  const { day, games, wentToTime, ...pairing } = entry;
 
   return write(services, async (db) => {
     if (games.length === 0) throw new Refusal('noResult');
     const id = newId();
     const now = clock.now();
     const at = movedTo(day, now, now);
-    await insertMatch(db, { ...pairing, id, status: 'finished', startedAt: at, endedAt: at });
+    await insertMatch(db, {
+      ...pairing,
+      id,
+      status: 'finished',
+      startedAt: at,
+      endedAt: at,
+      wentToTime: wentToTime ? 1 : null,
+    });
     await saveGames(services, db, id, entry, at);
     return id;
   });
@@ -54,7 +61,7 @@ export function logResult(services: Services, entry: MatchEntry): Promise<string
 
 /** Games that the entry leaves out are deleted, with their logs. */
 export function correctMatch(services: Services, id: string, entry: MatchEntry): Promise<void> {
-  const { day, games, ...pairing } = entry;
+  const { day, games, wentToTime, ...pairing } = entry;
 
   return write(services, async (db) => {
     const match = await readFinishedMatch(db, id);
@@ -65,7 +72,9 @@ export function correctMatch(services: Services, id: string, entry: MatchEntry):
 
     const startedAt = movedTo(day, match.startedAt, services.device.clock.now());
     const endedAt = match.endedAt === null ? null : match.endedAt + startedAt - match.startedAt;
-    await updateMatch(db, id, { ...pairing, startedAt, endedAt });
+    // An untimed match shows as not gone to time, and must not become a timed one by being saved.
+    const timing = wentToTime === match.wentToTime ? {} : { wentToTime: flag(wentToTime) };
+    await updateMatch(db, id, { ...pairing, ...timing, startedAt, endedAt });
     for (const key of storedKeys) if (!keptKeys.includes(key)) await removeGame(db, key);
     await saveGames(services, db, id, entry, endedAt ?? startedAt);
   });

@@ -18,6 +18,7 @@ import {
 } from '@/domain/event';
 import { movedTo } from '@/domain/finished-match';
 import { useRead } from './read';
+import { refilter } from './refilter';
 import { Refusal } from './refusal';
 import type { Services } from './services';
 import { write } from './write';
@@ -62,8 +63,9 @@ export function changeEvent(
 }
 
 /** Its matches stay, without an event. */
-export function deleteEvent(services: Services, id: string): Promise<void> {
-  return write(services, (db) => removeEvent(db, id));
+export async function deleteEvent(services: Services, id: string): Promise<void> {
+  await write(services, (db) => removeEvent(db, id));
+  refilter(services, 'event', id);
 }
 
 /** Scores the event's next round as a win without games. */

@@ -7,6 +7,7 @@ import {
 } from '@/db/formats';
 import type { FormatDetails } from '@/domain/format-form';
 import { useRead } from './read';
+import { refilter } from './refilter';
 import { Refusal } from './refusal';
 import type { Services } from './services';
 import { write } from './write';
@@ -54,6 +55,5 @@ export async function deleteFormat(services: Services, id: string): Promise<void
     if (await isFormatUsed(db, id)) throw new Refusal('inUse');
     await removeFormat(db, id);
   });
-  const { formatId, ...others } = services.filter.getState();
-  if (formatId === id) services.filter.setState(others, true);
+  refilter(services, 'format', id);
 }

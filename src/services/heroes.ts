@@ -4,6 +4,7 @@ import { countMatchesWith, insertHero, removeHero, replaceHero, updateHero } fro
 import type { HeroDetails } from '@/domain/hero';
 import type { LiveState } from './live';
 import { useRead } from './read';
+import { refilter } from './refilter';
 import { Refusal } from './refusal';
 import type { Services } from './services';
 import { write } from './write';
@@ -24,13 +25,6 @@ function requireHero(state: LiveState, id: string, kind: 'custom' | 'catalog'): 
   const builtIn = kind === 'catalog';
   if (!state.heroes.some((hero) => hero.id === id && hero.builtIn === builtIn)) {
     throw new Refusal('gone');
-  }
-}
-
-/** History and Stats must not stay filtered by a hero that is gone. */
-function refilter({ filter }: Services, from: string, to: string | undefined): void {
-  for (const side of ['myHeroId', 'oppHeroId'] as const) {
-    if (filter.getState()[side] === from) filter.setState({ [side]: to });
   }
 }
 
@@ -57,7 +51,7 @@ export async function deleteHero(services: Services, id: string): Promise<void> 
     if ((await countMatchesWith(db, id)) > 0) throw new Refusal('inUse');
     await removeHero(db, id);
   });
-  refilter(services, id, undefined);
+  refilter(services, 'hero', id);
 }
 
 /** Resolves to whether two guides were too long to be joined, and wait in a draft. */
@@ -69,6 +63,6 @@ export async function mergeHero(services: Services, id: string, intoId: string):
     await removeHero(db, id);
     return moved;
   });
-  refilter(services, id, intoId);
+  refilter(services, 'hero', id, intoId);
   return guides.includes('drafted');
 }

@@ -1,6 +1,6 @@
 import { listOpponents, renameOpponent, type Opponent } from '@/db/opponents';
-import { nameKey } from '@/domain/names';
 import { useRead } from './read';
+import { refilter } from './refilter';
 import type { Services } from './services';
 import { write } from './write';
 
@@ -17,6 +17,5 @@ export async function changeOpponentName(
   to: string,
 ): Promise<void> {
   await write(services, (db) => renameOpponent(db, from, to));
-  const filtered = nameKey(services.filter.getState().oppName ?? null);
-  if ([from, to].map(nameKey).includes(filtered)) services.filter.setState({ oppName: to });
+  for (const name of [from, to]) refilter(services, 'opponent', name, to);
 }

@@ -1,5 +1,6 @@
 import { logResult } from '@/services/corrections';
 import { createEvent } from '@/services/events';
+import { PAIRING } from './play';
 
 /** A game of a result that is entered by hand. */
 export const game = (outcome, changes = {}) => ({
@@ -11,13 +12,9 @@ export const game = (outcome, changes = {}) => ({
 });
 
 export const entry = (changes = {}) => ({
-  myHeroId: 'dorinthea',
-  oppHeroId: 'katsu',
-  oppName: null,
-  formatId: 'blitz',
-  eventId: null,
-  round: null,
+  ...PAIRING,
   day: '2026-10-03',
+  wentToTime: false,
   games: [game('win')],
   ...changes,
 });

@@ -8,16 +8,16 @@ export function openTestServices(device = fakeDevice()) {
   return openServices(device, () => {});
 }
 
-export const SETUP = {
+export const PAIRING = {
   myHeroId: 'dorinthea',
   oppHeroId: 'katsu',
   oppName: null,
   formatId: 'blitz',
   eventId: null,
   round: null,
-  startLifeMe: 20,
-  startLifeOpp: 20,
 };
+
+export const SETUP = { ...PAIRING, startLifeMe: 20, startLifeOpp: 20 };
 
 export const gameKey = (services) => services.live.getState().match.game.key;
 

@@ -12,17 +12,25 @@ export type Action = () => unknown;
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   onPress: Action;
+  /** For a key that is meant to be tapped in quick succession: every tap counts. */
+  repeats?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
-export function Touchable({ onPress, style, disabled, ...props }: TouchableProps): ReactNode {
+export function Touchable({
+  onPress,
+  repeats,
+  style,
+  disabled,
+  ...props
+}: TouchableProps): ReactNode {
   const busy = useRef(false);
 
   function press(): void {
     if (busy.current) return;
     const result = onPress();
-    if (!(result instanceof Promise)) return;
+    if (repeats || !(result instanceof Promise)) return;
     busy.current = true;
     void result.finally(() => (busy.current = false));
   }
