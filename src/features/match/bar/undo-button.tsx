@@ -17,6 +17,7 @@ export function UndoButton({ kind }: { kind: TableKind }): ReactNode {
   return (
     <IconButton
       testID="undo"
+      repeats
       label={t('table.undo')}
       icon={Undo}
       tone={canUndo ? 'text' : 'edge'}

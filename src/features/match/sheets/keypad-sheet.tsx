@@ -35,6 +35,7 @@ export function KeypadSheet({ kind, onClose }: TableSheetProps): ReactNode {
     <Touchable
       key={digit}
       testID={`key-${digit}`}
+      repeats
       style={styles.key}
       onPress={() => setTyped((text) => String(Number(text + digit)).slice(0, MAX_DIGITS))}
     >
@@ -100,6 +101,7 @@ export function KeypadSheet({ kind, onClose }: TableSheetProps): ReactNode {
           <IconButton
             label={t('keypad.erase')}
             icon={Delete}
+            repeats
             style={styles.erase}
             onPress={() => setTyped((text) => text.slice(0, -1))}
           />

@@ -80,11 +80,12 @@ export function TimerSheet({ kind, onClose }: TableSheetProps): ReactNode {
                   <Button
                     key={minutes}
                     grow
+                    repeats
                     testID={`timer-extend-${minutes}`}
                     label={signed(minutes)}
                     aria-label={t('terms.minutes', { minutes: signed(minutes) })}
                     onPress={() =>
-                      void run((services) => extendTimer(services, kind, minutes * MINUTE_MS))
+                      run((services) => extendTimer(services, kind, minutes * MINUTE_MS))
                     }
                   />
                 ))}
