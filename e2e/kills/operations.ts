@@ -1,0 +1,220 @@
+/** What the kill run interrupts. Each operation starts at Home and stops before its last touch. */
+import { readFileSync } from 'node:fs';
+import type { Page } from '@playwright/test';
+import { produce } from 'immer';
+import type { Dice } from '../../scripts/dice';
+import { writeSeason } from '../../scripts/season';
+import { chooseFile, importBackup } from '../support/backup';
+import { finishMatch, startMatch } from '../support/play';
+import { expect, shown, tap } from '../support/test';
+import { byId, totalsSign, type Sign } from './signs';
+import {
+  BLANK,
+  gameOnTable,
+  matchInProgress,
+  storedStory,
+  storyOfBackup,
+  totals,
+  type Story,
+} from './story';
+
+interface Step {
+  /** The test id that is touched. */
+  touch: string;
+  /** All that is stored once the step is done. */
+  story: Story;
+  sign: Sign;
+}
+
+interface Scene {
+  page: Page;
+  dice: Dice;
+  /** What was stored at launch. */
+  story: Story;
+  /** A path for a file to import. */
+  file: string;
+}
+
+export interface Operation {
+  /** A first guess at how long its steps take. */
+  ms: number;
+  prepare(scene: Scene): Promise<{ before: Story; steps: Step[] }>;
+}
+
+const TOUCHES = 8;
+const MATCHES_IN_FILE = 150;
+const OUTCOMES = ['win', 'loss', 'draw'] as const;
+const SIDES = ['me', 'opp'];
+
+/** The timer runs, so that its own writes fall among the others. */
+async function sitDown({ page, story }: Scene) {
+  if (matchInProgress(story)) return tap(page, 'resume-match');
+  await startMatch(page);
+  await tap(page, 'timer-toggle');
+  await expect(shown(page, 'timer-toggle')).toHaveAccessibleName(/Pause/);
+}
+
+/** Resolves to what is stored once those hits have landed. */
+async function hit({ page, dice }: Scene, count: number) {
+  for (let done = 0; done < count; done++) {
+    const side = dice.one(SIDES);
+    const life = Number(await shown(page, `life-${side}`).textContent());
+    await tap(page, `life-${side}-minus`);
+    await expect(shown(page, `life-${side}`)).toHaveText(String(life - 1));
+  }
+  return storedStory(page);
+}
+
+/** Steps at the table. `play` changes the game, and returns what is touched for that. */
+function atTable(before: Story, play: (game) => string) {
+  let story = before;
+  const steps = Array.from({ length: TOUCHES }, () => {
+    let touch = '';
+    story = produce(story, (draft) => void (touch = play(gameOnTable(draft))));
+    return { touch, story, sign: totalsSign(totals(gameOnTable(story))) };
+  });
+  return { before, steps };
+}
+
+async function reachResult(scene: Scene) {
+  await sitDown(scene);
+  const before = await hit(scene, 2);
+  const outcome = scene.dice.one(OUTCOMES);
+  await tap(scene.page, 'end-game', `outcome-${outcome}`);
+  const decided = produce(before, (draft) => void (gameOnTable(draft).outcome = outcome));
+  return { before, decided };
+}
+
+function writeFile({ file, dice }: Scene) {
+  writeSeason(file, { matches: MATCHES_IN_FILE, seed: dice.between(1, 2 ** 30) });
+  return storyOfBackup(JSON.parse(readFileSync(file, 'utf8')));
+}
+
+/** So that there is something to lose. */
+async function fillIfEmpty(scene: Scene) {
+  if (Object.keys(scene.story.matches).length > 0) return scene.story;
+  writeFile(scene);
+  await importBackup(scene.page, scene.file);
+  return storedStory(scene.page);
+}
+
+async function reachPreview(scene: Scene) {
+  const before = await fillIfEmpty(scene);
+  const inFile = writeFile(scene);
+  await tap(scene.page, 'tab-settings');
+  await chooseFile(scene.page, scene.file);
+  return { before, inFile, sign: { [byId('import-result')]: '' } };
+}
+
+export const OPERATIONS: Record<string, Operation> = {
+  taps: {
+    ms: 200,
+    async prepare(scene) {
+      await sitDown(scene);
+      return atTable(await storedStory(scene.page), (game) => {
+        const seat = scene.dice.between(0, 1);
+        game.log.push({ seat, delta: 1, lifeAfter: totals(game)[seat] + 1, undone: false });
+        return `life-${SIDES[seat]}-plus`;
+      });
+    },
+  },
+
+  undo: {
+    ms: 200,
+    async prepare(scene) {
+      await sitDown(scene);
+      return atTable(await hit(scene, TOUCHES), (game) => {
+        game.log.findLast(({ undone }) => !undone).undone = true;
+        return 'undo';
+      });
+    },
+  },
+
+  'next game': {
+    ms: 50,
+    async prepare(scene) {
+      const { before, decided } = await reachResult(scene);
+      const { start } = gameOnTable(before);
+      const story = produce(decided, (draft) => {
+        matchInProgress(draft)!.games.push({ outcome: null, note: '', start, log: [] });
+      });
+      return { before, steps: [{ touch: 'next-game', story, sign: { [byId('undo')]: '' } }] };
+    },
+  },
+
+  finish: {
+    ms: 50,
+    async prepare(scene) {
+      const { before, decided } = await reachResult(scene);
+      const story = produce(decided, (draft) => {
+        matchInProgress(draft)!.status = 'finished';
+        draft.timed = false;
+      });
+      const sign = { [byId('match-detail')]: '' };
+      return { before, steps: [{ touch: 'finish-match', story, sign }] };
+    },
+  },
+
+  edit: {
+    ms: 50,
+    async prepare(scene) {
+      const { page, dice } = scene;
+      await sitDown(scene);
+      await hit(scene, 1);
+      await finishMatch(page, 'win');
+      const id = new URL(page.url()).searchParams.get('id')!;
+      const before = await storedStory(page);
+
+      const oppName = `Rival ${dice.between(1, 9999)}`;
+      const games = before.matches[id].games.length;
+      const inGame = (number, testID) => shown(page, `game-${number}`).getByTestId(testID);
+      await tap(page, 'edit-match');
+      await shown(page, 'opponent-name').fill(oppName);
+      await inGame(games, 'outcome-loss').tap();
+      await inGame(games, 'note-text').fill('Misread the board');
+      await tap(page, 'add-game');
+      await inGame(games + 1, 'outcome-draw').tap();
+
+      const story = produce(before, ({ matches: { [id]: match } }) => {
+        match.oppName = oppName;
+        Object.assign(match.games.at(-1)!, { outcome: 'loss', note: 'Misread the board' });
+        match.games.push({ outcome: 'draw', note: '', start: [20, 20], log: [] });
+      });
+      const sign = { [byId('match-detail')]: oppName };
+      return { before, steps: [{ touch: 'save-match', story, sign }] };
+    },
+  },
+
+  merge: {
+    ms: 150,
+    async prepare(scene) {
+      const { before, inFile, sign } = await reachPreview(scene);
+      const story = produce(before, (draft) => {
+        for (const list of ['matches', 'events', 'guides']) {
+          draft[list] = { ...inFile[list], ...before[list] };
+        }
+      });
+      return { before, steps: [{ touch: 'import-merge', story, sign }] };
+    },
+  },
+
+  replace: {
+    ms: 300,
+    async prepare(scene) {
+      const { before, inFile, sign } = await reachPreview(scene);
+      await tap(scene.page, 'import-replace');
+      const story = { ...inFile, safetyCopy: Object.keys(before.matches).length };
+      return { before, steps: [{ touch: 'confirm', story, sign }] };
+    },
+  },
+
+  'delete all': {
+    ms: 100,
+    async prepare(scene) {
+      const before = await fillIfEmpty(scene);
+      await tap(scene.page, 'tab-settings', 'delete-all');
+      const sign = { body: 'All data is deleted' };
+      return { before, steps: [{ touch: 'confirm', story: BLANK, sign }] };
+    },
+  },
+};
