@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { storedFiles, storedRows } from '../support/stored';
 import { expect } from '../support/test';
 
-export interface Change {
+interface Change {
   seat: number;
   delta: number;
   lifeAfter: number;
@@ -17,7 +17,7 @@ export interface Game {
   log: Change[];
 }
 
-export interface Match {
+interface Match {
   status: string;
   oppName: string | null;
   games: Game[];
