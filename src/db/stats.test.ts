@@ -113,7 +113,8 @@ describe('on random histories', () => {
       } else {
         const keys = (await readFinishedMatch(db, id)).games.map(({ key }) => key);
         const games = fate.games.map((g, i) => ({ ...g, key: keys[i] ?? null }));
-        await correctMatch(services, id, { ...fate, round: null, games });
+        const wentToTime = kept.wentToTime === 1;
+        await correctMatch(services, id, { ...fate, round: null, wentToTime, games });
         const logged = fate.games.map((g, i) => ({ ...g, log: kept.games[i]?.log }));
         left.push({ ...kept, ...fate, games: logged });
       }
