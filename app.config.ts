@@ -12,12 +12,17 @@ const ICONS = './assets/icons';
 const languageList = readFileSync(`${__dirname}/src/i18n/languages.ts`, 'utf8');
 const LANGUAGES = languageList.match(/(?<=^export \{ )\w+/gm);
 
-/** Expo's template, Firebase Messaging and a badge library ask for these. The app uses none. */
+/** The app uses none of these. All but the first group come in with expo-notifications. */
 const UNUSED_PERMISSIONS = [
+  // Expo's template
   'android.permission.READ_EXTERNAL_STORAGE',
   'android.permission.WRITE_EXTERNAL_STORAGE',
+  // Firebase Messaging, to receive a push. Keeping the screen on and alarms need no wake lock.
   'android.permission.WAKE_LOCK',
   'com.google.android.c2dm.permission.RECEIVE',
+  // Google Play's install referrer
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // ShortcutBadger
   'android.permission.READ_APP_BADGE',
   'com.anddoes.launcher.permission.UPDATE_COUNT',
   'com.htc.launcher.permission.READ_SETTINGS',
@@ -32,6 +37,7 @@ const UNUSED_PERMISSIONS = [
   'com.sec.android.provider.badge.permission.WRITE',
   'com.sonyericsson.home.permission.BROADCAST_BADGE',
   'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'com.vivo.notification.permission.BADGE_ICON',
   'me.everything.badger.permission.BADGE_COUNT_READ',
   'me.everything.badger.permission.BADGE_COUNT_WRITE',
 ];

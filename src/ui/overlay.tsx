@@ -3,15 +3,21 @@
  * toasts on Android, and on iOS cannot be relied on to open while another one closes.
  */
 import { useEffect, useEffectEvent, useId, useLayoutEffect, type ReactNode } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
+import { announce } from './announce';
 import type { OverlayProps } from './overlay-props';
+import { useWindowColor } from './window-color';
 
 const useLayers = create<Record<string, ReactNode>>(() => ({}));
 
-export function Overlay({ onClose, children }: OverlayProps): ReactNode {
+export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const id = useId();
   const close = useEffectEvent(onClose);
+
+  // A keyboard that is open already would hide the sheet: only one that opens later is avoided.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => announce(label), [label]);
 
   useLayoutEffect(() => useLayers.setState({ [id]: children }), [id, children]);
   useLayoutEffect(() => () => useLayers.setState(({ [id]: _gone, ...rest }) => rest, true), [id]);
@@ -27,6 +33,11 @@ export function Overlay({ onClose, children }: OverlayProps): ReactNode {
   return null;
 }
 
+/** What lies around a sheet. */
+export function Backdrop({ onPress }: { onPress: () => void }): ReactNode {
+  return <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onPress} />;
+}
+
 function Layer({ covered, children }: { covered: boolean; children: ReactNode }): ReactNode {
   return (
     <View aria-hidden={covered} collapsable={false} style={StyleSheet.absoluteFill}>
@@ -37,6 +48,7 @@ function Layer({ covered, children }: { covered: boolean; children: ReactNode })
 
 /** Goes around the navigator. Screen readers reach only the topmost layer. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
+  useWindowColor();
   const layers = Object.entries(useLayers());
   return (
     <>

@@ -11,6 +11,11 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   );
 }
 
+/** Not a Pressable: the dialog would give that the focus, and outline the whole window. */
+export function Backdrop({ onPress }: { onPress: () => void }): ReactNode {
+  return <div aria-hidden style={{ position: 'absolute', inset: 0 }} onClick={onPress} />;
+}
+
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
   return children;
 }

@@ -1,10 +1,11 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
 import { useGoBack } from './go-back';
+import { Scroller } from './scroller';
 import { Stack } from './stack';
 import { Text } from './text';
 import { SIZE, SPACE, themed } from './theme';
@@ -64,9 +65,7 @@ export function Screen(props: Props): ReactNode {
           {actions}
         </View>
         {scroll ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
         ) : (
           <Stack grow>{children}</Stack>
         )}

@@ -2,20 +2,12 @@ import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  Easing,
-  KeyboardAvoidingView,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, Easing, KeyboardAvoidingView, Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './button';
-import { Overlay } from './overlay';
+import { Backdrop, Overlay } from './overlay';
 import { useReducedMotion } from './reduced-motion';
+import { Scroller } from './scroller';
 import { Inline, Stack } from './stack';
 import { Text } from './text';
 import { RADIUS, SchemeContext, SPACE, themed, useScheme } from './theme';
@@ -65,19 +57,22 @@ function Panel({ title, onClose, tall, footer, children, testID }: Props): React
   const side = Math.max(left, right);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-      <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onClose} />
+    // The keyboard covers the home bar, so it may cover the room that is left for that bar too.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.scrim}>
+      <Backdrop onPress={onClose} />
       <View
         pointerEvents="box-none"
         style={[styles.frame, { paddingTop: top + SPACE.l, paddingHorizontal: side }]}
       >
         <Animated.View
           testID={testID}
+          // A browser's focus starts on the sheet itself, which is no control and needs no ring.
+          tabIndex={-1}
           onAccessibilityEscape={onClose}
           style={[
             styles.panel,
             tall && styles.tall,
-            { paddingBottom: bottom, transform: [{ translateY }] },
+            { paddingBottom: bottom, outlineWidth: 0, transform: [{ translateY }] },
           ]}
         >
           <Inline style={styles.header}>
@@ -89,9 +84,7 @@ function Panel({ title, onClose, tall, footer, children, testID }: Props): React
           {tall ? (
             <Stack grow>{children}</Stack>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>

@@ -2,7 +2,6 @@ import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 
 import { hasAudioModule } from '../alarm/audio-module';
-import { alerts } from './alerts';
 
 jest.mock('../alarm/audio-module');
 jest.mock('expo-notifications', () => ({
@@ -36,15 +35,15 @@ const SETTINGS = [
   { sound: false, vibrate: false, name: 'Silent' },
 ];
 
-// Set as the module loads, before any notification can arrive.
-const [[handler]] = Notifications.setNotificationHandler.mock.calls;
-
+let alerts;
 let pending;
 let channels;
 const scheduled = () => [...pending.values()];
 
 beforeEach(() => {
   jest.clearAllMocks();
+  // As at each launch, since the module remembers whether it has asked.
+  jest.isolateModules(() => ({ alerts } = jest.requireActual('./alerts')));
   jest.spyOn(Date, 'now').mockReturnValue(NOW);
   pending = new Map();
   channels = new Map();
@@ -162,9 +161,13 @@ describe('permission', () => {
     expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
   });
 
-  it('takes a first no as a refusal', async () => {
-    Notifications.requestPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  it('takes a first no as a refusal, also when the app returns from the prompt', async () => {
+    const firstNo = { granted: false, canAskAgain: true };
+    Notifications.requestPermissionsAsync.mockResolvedValue(firstNo);
+    Notifications.getPermissionsAsync.mockResolvedValue(firstNo);
+
     expect(await alerts.request(channelNames)).toBe('refused');
+    expect(await alerts.access()).toBe('refused');
   });
 
   it('opens the page that lifts each restriction', async () => {
@@ -184,6 +187,8 @@ it.each([
   ['rings when the app has no audio module', false, true],
 ])('on screen, the notification %s', async (_, hasAudio, shown) => {
   hasAudioModule.mockReturnValue(hasAudio);
+  // Set as the module loads, before any notification can arrive.
+  const [[handler]] = Notifications.setNotificationHandler.mock.calls;
   expect(await handler.handleNotification()).toMatchObject({
     shouldShowBanner: shown,
     shouldPlaySound: shown,

@@ -66,11 +66,14 @@ async function schedule(alert: RoundAlert): Promise<void> {
   });
 }
 
+/** Android allows a second prompt after a first no, but the player has answered. */
+let hasAsked = false;
+
 async function accessOf(
   permission: Notifications.NotificationPermissionsStatus,
 ): Promise<AlertAccess> {
   // Android 13+ reports the status `denied` before it has ever asked, so the status is no guide.
-  if (!permission.granted) return permission.canAskAgain ? 'unasked' : 'refused';
+  if (!permission.granted) return permission.canAskAgain && !hasAsked ? 'unasked' : 'refused';
   const exactAlarms = await Notifications.getExactAlarmPermissionsAsync();
   return exactAlarms.granted ? 'granted' : 'inexact';
 }
@@ -86,8 +89,8 @@ export const alerts: TimerAlerts = {
     const permission = await Notifications.requestPermissionsAsync({
       ios: { allowAlert: true, allowSound: true, allowBadge: false },
     });
-    // Android would allow a second prompt after a first no, but the player has answered.
-    return permission.granted ? accessOf(permission) : 'refused';
+    hasAsked = true;
+    return accessOf(permission);
   },
 
   async openSettings(access) {

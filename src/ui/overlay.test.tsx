@@ -1,0 +1,59 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { BackHandler, Keyboard, Text } from 'react-native';
+import { Overlay, OverlayHost } from './overlay';
+import { SchemeContext } from './theme';
+
+jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn(async () => {}) }));
+
+function App({ sheets = {}, scheme = 'dark' }) {
+  return (
+    <SchemeContext value={scheme}>
+      <OverlayHost>
+        <Text>Screen</Text>
+        {Object.entries(sheets).map(([name, onClose]) => (
+          <Overlay key={name} label={name} onClose={onClose}>
+            <Text>{name}</Text>
+          </Overlay>
+        ))}
+      </OverlayHost>
+    </SchemeContext>
+  );
+}
+
+const readable = () => screen.queryAllByText(/./).map((text) => text.props.children);
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a screen reader reaches only what is on top', async () => {
+  await render(<App sheets={{ Menu: jest.fn(), Question: jest.fn() }} />);
+  expect(readable()).toEqual(['Question']);
+
+  await screen.rerender(<App />);
+  expect(readable()).toEqual(['Screen']);
+});
+
+test('Back closes the sheet, and goes no further', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const close = jest.fn();
+  await render(<App sheets={{ Menu: close }} />);
+
+  const [, back] = listen.mock.lastCall;
+  expect(await act(async () => back())).toBe(true);
+  expect(close).toHaveBeenCalledTimes(1);
+});
+
+test('a sheet puts the keyboard away as it opens, and not while one types in it', async () => {
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await render(<App sheets={{ Note: jest.fn() }} />);
+  await screen.rerender(<App sheets={{ Note: jest.fn() }} />);
+  expect(dismiss).toHaveBeenCalledTimes(1);
+});
+
+test('the window takes the colour of the theme', async () => {
+  await render(<App />);
+  expect(setBackgroundColorAsync).toHaveBeenLastCalledWith('#0E1013');
+
+  await screen.rerender(<App scheme="light" />);
+  expect(setBackgroundColorAsync).toHaveBeenLastCalledWith('#F3F4F6');
+});
