@@ -91,7 +91,8 @@ export default ({ config }: ConfigContext): Partial<ExpoConfig> => ({
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false }, sitemap: false }],
     ['expo-dev-client', { addGeneratedScheme: isDevelopmentBuild }],
-    ['expo-localization', { supportedLocales: LANGUAGES }],
+    // On a phone set to Arabic or Hebrew, Android would mirror the app, minus and plus included.
+    ['expo-localization', { supportedLocales: LANGUAGES, supportsRTL: false }],
     [
       'expo-splash-screen',
       {

@@ -8,6 +8,7 @@ import easJson from '../eas.json';
 
 const INPUTS = ['app.json', 'app.config.ts', 'package.json', 'assets', 'src/i18n'];
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+const RESOURCES = 'android/app/src/main/res';
 const folders = [];
 
 /** Returns a function that reads the one generated file that matches a pattern. */
@@ -44,6 +45,13 @@ function permissionsOf(appManifest) {
   return [...new Set(held)].map((name) => name.replace('android.permission.', '')).sort();
 }
 
+it('has a development, a preview and a production profile, and only the first is for Metro', () => {
+  const { development, ...others } = easJson.build;
+  expect(development).toMatchObject({ developmentClient: true });
+  expect(Object.keys(others)).toEqual(['preview', 'production']);
+  for (const profile of Object.values(others)) expect(profile.env).toBeUndefined();
+});
+
 afterAll(() => {
   for (const folder of folders) fs.rmSync(folder, { recursive: true });
 });
@@ -63,6 +71,19 @@ describe('the Android store build', () => {
     ]);
   });
 
+  // These come from Maven, so their manifests are not here. A new version needs a new look at them.
+  it.each([
+    ['expo-notifications', 'firebase-messaging:25.0.1', 'android.permission.WAKE_LOCK'],
+    ['expo-notifications', 'firebase-messaging:25.0.1', 'android.permission.ACCESS_NETWORK_STATE'],
+    ['expo-notifications', 'firebase-messaging:25.0.1', 'c2dm.permission.RECEIVE'],
+    ['expo-notifications', 'ShortcutBadger:1.1.22', 'android.permission.READ_APP_BADGE'],
+    ['expo-application', 'installreferrer:2.2', 'BIND_GET_INSTALL_REFERRER_SERVICE'],
+  ])('blocks what %s brings with %s: %s', (module, library, permission) => {
+    const gradle = fs.readFileSync(`node_modules/${module}/android/build.gradle`, 'utf8');
+    expect(gradle).toContain(library);
+    expect(read(MANIFEST)).toContain(`${permission}" tools:node="remove"`);
+  });
+
   it('has no cloud backup and no service', () => {
     expect(read(MANIFEST)).toContain('android:allowBackup="false"');
     expect(read(MANIFEST)).not.toContain('<service');
@@ -74,12 +95,29 @@ describe('the Android store build', () => {
   });
 
   it('bundles the alarm sound and the notification icon', () => {
-    expect(read('android/app/src/main/res/raw/round_over.wav')).toMatch(/^RIFF/);
+    expect(read(`${RESOURCES}/raw/round_over.wav`)).toMatch(/^RIFF/);
     expect(read(MANIFEST)).toContain('@drawable/notification_icon');
   });
 
+  it('has an adaptive icon that can be themed, and a splash screen in both themes', () => {
+    const icon = read(`${RESOURCES}/mipmap-anydpi-v26/ic_launcher.xml`);
+    expect(icon).toContain('@mipmap/ic_launcher_foreground');
+    expect(icon).toContain('@mipmap/ic_launcher_monochrome');
+    expect(read(`${RESOURCES}/drawable-xhdpi/splashscreen_logo.png`)).toContain('PNG');
+    expect(read(`${RESOURCES}/values/colors.xml`)).toContain('"splashscreen_background">#F3F4F6');
+    expect(read(`${RESOURCES}/values-night/colors.xml`)).toContain('#0E1013');
+  });
+
+  it('stays upright, is never mirrored, and is told of the keyboard and of Back', () => {
+    const manifest = read(MANIFEST);
+    expect(manifest).toContain('android:screenOrientation="portrait"');
+    expect(manifest).toContain('android:supportsRtl="false"');
+    expect(manifest).toContain('android:windowSoftInputMode="adjustResize"');
+    expect(manifest).toContain('android:enableOnBackInvokedCallback="false"');
+  });
+
   it('offers English and German as its own language', () => {
-    const locales = read('android/app/src/main/res/xml/locales_config.xml');
+    const locales = read(`${RESOURCES}/xml/locales_config.xml`);
     expect(locales).toContain('android:name="en"');
     expect(locales).toContain('android:name="de"');
   });
@@ -110,6 +148,13 @@ it('lets an Android development build reach Metro', () => {
   it('downloads no codecs', () => {
     expect(read('ios/Podfile')).toContain("ENV['DISABLE_AUDIOAPI_FFMPEG'] = '1'");
     expect(read('ios/Podfile')).toContain("ENV['DISABLE_AUDIOAPI_STATIC_EXTERNAL_LIBS'] = '1'");
+  });
+
+  it('has its icon, and a splash screen in both themes', () => {
+    const images = 'ios/*/Images.xcassets';
+    expect(read(`${images}/AppIcon.appiconset/*.png`)).toContain('PNG');
+    expect(read(`${images}/SplashScreenLogo.imageset/image.png`)).toContain('PNG');
+    expect(read(`${images}/SplashScreenBackground.colorset/Contents.json`)).toContain('"dark"');
   });
 
   it('bundles both notification sounds', () => {

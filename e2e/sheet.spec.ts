@@ -1,0 +1,25 @@
+import { startMatch } from './support/play';
+import { expect, shown, tap, test } from './support/test';
+
+test('a sheet takes the focus with no ring around it, and closes from outside', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await startMatch(page);
+
+  await tap(page, 'open-menu');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.touchscreen.tap(300, 30);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  // The tap closed the sheet and went no further, to the panel below it.
+  await expect(shown(page, 'bubble')).toBeHidden();
+
+  // A page that nobody has touched yet shows its focus.
+  await page.goto('/new-match');
+  await expect(shown(page, 'in-progress')).toBeFocused();
+  await expect(shown(page, 'in-progress')).toHaveCSS('outline-width', '0px');
+
+  await page.keyboard.press('Tab');
+  await expect(shown(page, 'close-sheet')).toBeFocused();
+  await expect(shown(page, 'close-sheet')).toHaveCSS('outline-width', '2px');
+});
