@@ -1,2 +1,1 @@
-import './src/platform/offline/register';
-import 'expo-router/entry';
+import './src/start';

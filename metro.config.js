@@ -1,4 +1,5 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { resolveForWeb } = require('./scripts/web-modules');
 
 const config = getDefaultConfig(__dirname);
 
@@ -8,13 +9,15 @@ config.cacheVersion = require('./package.json').version;
 // SQLite is WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 
-// The gesture library picks these up when it can, and works without them. Only the phones'
-// toasts need them, so the web bundle is spared their weight.
-const PHONE_ONLY = ['react-native-reanimated', 'react-native-worklets'];
-
 config.resolver.resolveRequest = (context, name, platform) =>
-  platform === 'web' && PHONE_ONLY.includes(name)
-    ? context.resolveRequest(context, require.resolve('./src/platform/absent-module.js'), platform)
+  platform === 'web'
+    ? resolveForWeb(context, name)
     : context.resolveRequest(context, name, platform);
+
+// A module runs when one of its names is first used, so launch skips what Home does not need.
+// One that must run for its side effect needs a bare `import './module'`.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
 
 module.exports = config;

@@ -1,4 +1,4 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 import { openDatabase } from '@/db/open';
 import { readSnapshot } from '@/db/snapshot';
@@ -11,6 +11,9 @@ import { keepAlert } from './timer/alert';
 import { keepTime } from './timer/ticker';
 
 export { NewerDatabaseError } from '@/db/open';
+
+// By default a result waits for a timer, and so often for the frame after the next.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Opens the database and picks the round timer up where it was. */
 export async function openServices(device: Device, onBusy: () => void): Promise<Services> {

@@ -25,20 +25,23 @@ export function usePages<Item>(
   const [name] = key;
   const hash = hashKey(key);
 
-  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: key,
-    queryFn: async ({ pageParam }) => {
-      const after = pageParam as Item | undefined;
-      const limit = after ? PAGE_SIZE.later : PAGE_SIZE.first;
-      const items = await read(db, limit, after);
-      return { hash, items, last: items[limit - 1] };
+  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery(
+    {
+      queryKey: key,
+      queryFn: async ({ pageParam }) => {
+        const after = pageParam as Item | undefined;
+        const limit = after ? PAGE_SIZE.later : PAGE_SIZE.first;
+        const items = await read(db, limit, after);
+        return { hash, items, last: items[limit - 1] };
+      },
+      initialPageParam: undefined as unknown,
+      getNextPageParam: (page): unknown => page.last,
+      meta: { paged: true },
+      subscribed: useIsFocused(),
+      placeholderData: keepPreviousData,
     },
-    initialPageParam: undefined as unknown,
-    getNextPageParam: (page): unknown => page.last,
-    meta: { paged: true },
-    subscribed: useIsFocused(),
-    placeholderData: keepPreviousData,
-  });
+    queries,
+  );
 
   // A write spares paged lists, so every search that was ever typed would stay in memory.
   useEffect(() => {

@@ -8,11 +8,14 @@ import { useServices } from './services';
  * A covered screen does not read, so nothing queues in front of a tap. A failure is thrown.
  */
 export function useRead<Value>(key: QueryKey, read: (db: Db) => Promise<Value>): Value | undefined {
-  const { db } = useServices();
-  return useQuery({
-    queryKey: key,
-    queryFn: () => read(db),
-    subscribed: useIsFocused(),
-    placeholderData: keepPreviousData,
-  }).data;
+  const { db, queries } = useServices();
+  return useQuery(
+    {
+      queryKey: key,
+      queryFn: () => read(db),
+      subscribed: useIsFocused(),
+      placeholderData: keepPreviousData,
+    },
+    queries,
+  ).data;
 }

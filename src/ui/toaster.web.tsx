@@ -1,18 +1,41 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Toaster as SonnerToaster } from 'sonner';
+import type * as Sonner from 'sonner';
+import { create } from 'zustand';
 import { FONT } from './fonts';
 import { RADIUS, useColors, useScheme } from './theme';
 
-export { toast as sonner } from 'sonner';
+const useLibrary = create<Partial<typeof Sonner>>(() => ({}));
+
+/** Launch does without the library. A toast that comes first shows once it is there. */
+export async function loadToaster(): Promise<typeof Sonner.toast> {
+  const { toast, Toaster } = await import('sonner');
+  useLibrary.setState({ toast, Toaster });
+  return toast;
+}
+
+function show(kind: 'success' | 'error') {
+  return (message: string, options: Sonner.ExternalToast): void =>
+    void loadToaster().then((toast) => toast[kind](message, options));
+}
+
+export const sonner = {
+  success: show('success'),
+  error: show('error'),
+  dismiss: (): void => void useLibrary.getState().toast?.dismiss(),
+};
 
 export function Toaster(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const scheme = useScheme();
+  const library = useLibrary();
+  if (!library.Toaster) return null;
+
   return (
-    <SonnerToaster
+    <library.Toaster
       position="top-center"
-      theme={useScheme()}
+      theme={scheme}
       containerAriaLabel={t('common.notifications')}
       toastOptions={{
         style: {

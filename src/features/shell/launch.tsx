@@ -3,11 +3,13 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { DEFAULT_SETTINGS } from '@/domain/settings';
+import '@/i18n/i18n';
 import { NewerDatabaseError } from '@/services/open';
 import { ServicesContext, type Services } from '@/services/services';
 import { Button } from '@/ui/button';
 import { loadFonts } from '@/ui/fonts';
 import { Fault } from './fault';
+import { loadTheRest } from './load-the-rest';
 import { Navigator } from './navigator';
 import { useLanguage } from './use-language';
 
@@ -19,6 +21,9 @@ type Opening =
 interface Props {
   open: (onBusy: () => void) => Promise<Services>;
 }
+
+/** The same element each time, so that the open database redraws only what waited for it. */
+const navigator = <Navigator />;
 
 /** Opens the database, then shows the app, or the reason why it cannot. */
 export function Launch({ open }: Props): ReactNode {
@@ -37,12 +42,13 @@ export function Launch({ open }: Props): ReactNode {
 
   useEffect(() => {
     if (opening.status !== 'opening') void SplashScreen.hideAsync();
+    if (opening.status === 'open') loadTheRest();
   }, [opening.status]);
 
-  if (opening.status === 'open') {
+  if (opening.status === 'opening' || opening.status === 'open') {
     return (
-      <ServicesContext value={opening.services}>
-        <Navigator />
+      <ServicesContext value={opening.status === 'open' ? opening.services : null}>
+        {navigator}
       </ServicesContext>
     );
   }
@@ -51,7 +57,7 @@ export function Launch({ open }: Props): ReactNode {
     setOpening({ status: 'opening' });
     setAttempt(attempt + 1);
   }
-  return opening.status === 'opening' ? null : <NotOpen opening={opening} onRetry={retry} />;
+  return <NotOpen opening={opening} onRetry={retry} />;
 }
 
 function NotOpen({ opening, onRetry }: { opening: Opening; onRetry: () => void }): ReactNode {

@@ -12,6 +12,7 @@ import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { SIZE, SPACE, themed } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { WhenOpen } from './when-open';
 
 const GLYPHS = {
   index: House,
@@ -26,7 +27,16 @@ type TabName = keyof typeof GLYPHS;
 
 export function TabNavigator(): ReactNode {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <WhenOpen>{children}</WhenOpen>}
+      tabBar={(props) => (
+        <WhenOpen>
+          <TabBar {...props} />
+        </WhenOpen>
+      )}
+    >
       {Object.keys(GLYPHS).map((name) => (
         <Tabs.Screen key={name} name={name} />
       ))}

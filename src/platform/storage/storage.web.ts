@@ -12,10 +12,14 @@ const PRAGMAS = `
   PRAGMA locking_mode = EXCLUSIVE;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
-  PRAGMA journal_size_limit = 4194304;
+  PRAGMA wal_autocheckpoint = 100;
+  PRAGMA journal_size_limit = 524288;
   PRAGMA temp_store = MEMORY;
   PRAGMA cache_size = -131072;
 `;
+
+/** After a reload the previous page lets go within moments, which is not worth a message. */
+const PATIENCE_MS = 500;
 
 const RETRY_MS = 100;
 const RETRIES = 50;
@@ -49,19 +53,30 @@ async function openOnceFree(): Promise<SQLiteDatabase> {
   return openDatabaseAsync(DATABASE_NAME);
 }
 
-/** Kept, so that opening again after a failure does not wait for this tab's own lock. */
-let tabLock: Promise<void> | undefined;
+// Kept, so that opening again after a failure does not wait for this tab's own lock.
+const tabLock = isSecureContext
+  ? holdTabLock(leaving.signal)
+  : Promise.reject(new Error('A browser stores data only on https or localhost.'));
+
+async function connect(): Promise<SQLiteDatabase> {
+  await tabLock;
+  const database = await openOnceFree();
+  await database.execAsync(PRAGMAS);
+  // Otherwise the browser may delete the database when the disk runs low. It is free to refuse.
+  void navigator.storage.persist();
+  return database;
+}
+
+/** Begun as the page loads. The first `open` takes it over, and its failure with it. */
+let headStart: Promise<SQLiteDatabase> | null = connect();
+headStart.catch(() => undefined);
 
 export const storage: Storage = {
   async open(onBusy) {
-    if (!isSecureContext) throw new Error('A browser stores data only on https or localhost.');
-    tabLock ??= holdTabLock(leaving.signal, onBusy);
-    await tabLock;
-
-    const database = await openOnceFree();
-    await database.execAsync(PRAGMAS);
-    // Otherwise the browser may delete the database when the disk runs low. It is free to refuse.
-    void navigator.storage.persist();
-    return database;
+    const connecting = headStart ?? connect();
+    headStart = null;
+    const notice = setTimeout(onBusy, PATIENCE_MS);
+    await tabLock.finally(() => clearTimeout(notice));
+    return connecting;
   },
 };

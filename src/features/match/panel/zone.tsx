@@ -31,7 +31,10 @@ function withoutTouch(step: (size: number) => unknown, holdLabel: string): ViewP
     // A click with no pointer behind it has a `detail` of 0; the others were counted as touches.
     const onClick = ({ detail, shiftKey }: MouseEvent): unknown =>
       detail === 0 && step(shiftKey ? HOLD_STEP : TAP_STEP);
-    return { onClick } as unknown as ViewProps;
+    // The click that follows a touch asks for a frame, and Chromium holds the database's answer
+    // back until that frame is drawn. The total would then show a whole frame later.
+    const onTouchEnd = (event: TouchEvent): unknown => event.cancelable && event.preventDefault();
+    return { onClick, onTouchEnd } as unknown as ViewProps;
   }
   return {
     accessible: true,

@@ -1,0 +1,7 @@
+import { useContext, type ReactNode } from 'react';
+import { ServicesContext } from '@/services/services';
+
+/** The navigators start up while the database opens. What they show waits for it. */
+export function WhenOpen({ children }: { children: ReactNode }): ReactNode {
+  return useContext(ServicesContext) && children;
+}
