@@ -2,10 +2,12 @@ import { useRef, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { coverTap } from './tap-cover';
 
 /** While a promise that it returns is pending, further presses are ignored. */
 export type Action = () => unknown;
@@ -18,6 +20,7 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
   children?: ReactNode;
 }
 
+/** A double tap is one press: see `coverTap`. */
 export function Touchable({
   onPress,
   repeats,
@@ -27,7 +30,8 @@ export function Touchable({
 }: TouchableProps): ReactNode {
   const busy = useRef(false);
 
-  function press(): void {
+  function press(event: GestureResponderEvent): void {
+    if (!repeats) coverTap(event);
     if (busy.current) return;
     const result = onPress();
     if (repeats || !(result instanceof Promise)) return;

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import type { GestureResponderEvent } from 'react-native';
+import { COVER_MS, coverBox } from './tap-cover-box';
+
+/** Sheets are at 9999, beside the app's root, so the cover goes beside it too. */
+const ABOVE_SHEETS = 10_000;
+
+export function coverTap({ nativeEvent }: GestureResponderEvent): void {
+  const { detail, clientX, clientY } = nativeEvent as unknown as MouseEvent;
+  // A press by keyboard or screen reader is no click, or one with a `detail` of 0.
+  if (!detail) return;
+
+  const cover = document.createElement('div');
+  cover.style.cssText = `position: fixed; z-index: ${ABOVE_SHEETS}; touch-action: none`;
+  for (const [name, pixels] of Object.entries(coverBox({ x: clientX, y: clientY }))) {
+    cover.style.setProperty(name, `${pixels}px`);
+  }
+  // Otherwise the second tap would take the focus from a field that the first one opened.
+  cover.onmousedown = (event) => event.preventDefault();
+  document.body.append(cover);
+  // An animation counts from the next frame, so a slow screen cannot use the time up.
+  cover.animate(null, COVER_MS).onfinish = () => cover.remove();
+}
+
+export function TapCover(): ReactNode {
+  return null;
+}
