@@ -10,6 +10,8 @@ export function Toaster(): ReactNode {
   return (
     <SonnerToaster
       position="top-center"
+      // On iOS that overlay would lock VoiceOver out of the app for as long as a toast shows.
+      fullWindowOverlay={false}
       theme={useScheme()}
       toastOptions={{
         style: { backgroundColor: colors.raised, borderRadius: RADIUS.control },

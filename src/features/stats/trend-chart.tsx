@@ -33,6 +33,13 @@ function yOf(rate: number): number {
   return PLOT.bottom - (rate / 100) * (PLOT.bottom - PLOT.top);
 }
 
+/** Above its point, or below it where the line leaves upward and would cross the label. */
+function labelY(ys: number[], index: number): number {
+  const y = ys[index] ?? 0;
+  const rise = 2 * y - (ys[index - 1] ?? y) - (ys[index + 1] ?? y);
+  return rise > 0 && y < PLOT.bottom - 20 ? y + 19 : y - 9;
+}
+
 function box({ x, half }: { x: number; half: number }, top: number, bottom: number): string {
   return `M${x - half} ${top}H${x + half}V${bottom}H${x - half}Z`;
 }
@@ -53,8 +60,10 @@ export function TrendChart({ points, labelOf }: Props): ReactNode {
     AXIS_WIDTH + ((at - start) / (end - start)) * (width - AXIS_WIDTH);
   const mostGames = Math.max(...points.map(played));
 
-  const marks = points.map((point) => ({
+  const ys = points.map((point) => yOf(winRate(point) ?? 0));
+  const marks = points.map((point, index) => ({
     point,
+    labelY: labelY(ys, index),
     ...winInterval(point),
     x: xOf((point.start + point.end) / 2),
     y: yOf(winRate(point) ?? 0),
@@ -94,11 +103,11 @@ export function TrendChart({ points, labelOf }: Props): ReactNode {
           {rate}
         </SvgText>
       ))}
-      {rateLabels.map(({ point, x, y }) => (
+      {rateLabels.map(({ point, x, labelY }) => (
         <SvgText
           key={point.start}
           x={x}
-          y={y - 9}
+          y={labelY}
           textAnchor="middle"
           fontFamily={FONT.condensed}
           fontSize={15}

@@ -1,6 +1,6 @@
 import { memo, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
   PointerType,
@@ -10,6 +10,7 @@ import {
 import { HOLD_STEP, signed, TAP_STEP } from '@/domain/life';
 import { TABLE } from '@/ui/theme';
 import { trackPresses } from './presses';
+import { ZoneButton } from './zone-button';
 
 interface Props {
   /** Whose life, or which counter. */
@@ -25,29 +26,8 @@ interface Props {
 /** No finger travels this far. */
 const NEVER = 100_000;
 
-/** What a screen reader or a keyboard uses in place of a touch. */
-function withoutTouch(step: (size: number) => unknown, holdLabel: string): ViewProps {
-  if (Platform.OS === 'web') {
-    // A click with no pointer behind it has a `detail` of 0; the others were counted as touches.
-    const onClick = ({ detail, shiftKey }: MouseEvent): unknown =>
-      detail === 0 && step(shiftKey ? HOLD_STEP : TAP_STEP);
-    // The click that follows a touch asks for a frame, and Chromium holds the database's answer
-    // back until that frame is drawn. The total would then show a whole frame later.
-    const onTouchEnd = (event: TouchEvent): unknown => event.cancelable && event.preventDefault();
-    return { onClick, onTouchEnd } as unknown as ViewProps;
-  }
-  return {
-    accessible: true,
-    accessibilityActions: [
-      // VoiceOver's double tap arrives as `onAccessibilityTap`, TalkBack's as this action.
-      ...(Platform.OS === 'android' ? [{ name: 'activate' }] : []),
-      { name: 'hold', label: holdLabel },
-    ],
-    onAccessibilityTap: () => step(TAP_STEP),
-    onAccessibilityAction: ({ nativeEvent }) =>
-      step(nativeEvent.actionName === 'hold' ? HOLD_STEP : TAP_STEP),
-  };
-}
+/** Android does not cancel a touch when the list around it scrolls, so the pan gives up itself. */
+const SCROLL_SLOP: [number, number] | undefined = Platform.OS === 'android' ? [-8, 8] : undefined;
 
 /** One half of a panel: a tap is 1, a hold is 5. */
 export const Zone = memo(function Zone({
@@ -76,12 +56,17 @@ export const Zone = memo(function Zone({
     for (const touch of event.changedTouches) notify(touch.id);
   };
 
+  // The library refuses a distance beside these offsets, and with them never activates by itself.
+  const slop = scrolls ? SCROLL_SLOP : undefined;
+
   // A pan that never activates reports every finger, cancels no other zone's gesture, and ends by
   // itself when the last finger lifts. The library's tap and long press do none of the three.
   const gesture = usePanGesture({
     testID,
     disableReanimated: true,
-    minDistance: NEVER,
+    minDistance: slop ? undefined : NEVER,
+    failOffsetX: slop,
+    failOffsetY: slop,
     onTouchesDown: each(presses.down),
     onTouchesUp: each(presses.up),
     onTouchesCancel: each(presses.cancel),
@@ -94,12 +79,11 @@ export const Zone = memo(function Zone({
     <GestureDetector gesture={gesture} touchAction={scrolls ? 'manipulation' : 'none'}>
       <View collapsable={false} style={styles.zone}>
         {/* The library does not follow a mouse out of a button, so the button is one level down. */}
-        <View
-          role="button"
-          aria-label={label(TAP_STEP)}
-          testID={testID}
-          style={styles.zone}
-          {...withoutTouch((size) => onChange(sign * size), label(HOLD_STEP))}
+        <ZoneButton
+          {...{ scrolls, testID }}
+          label={label(TAP_STEP)}
+          holdLabel={label(HOLD_STEP)}
+          onStep={(size) => onChange(sign * size)}
         />
         <Animated.View pointerEvents="none" style={[styles.light, { opacity }]} />
       </View>
@@ -108,6 +92,6 @@ export const Zone = memo(function Zone({
 });
 
 const styles = StyleSheet.create({
-  zone: { flex: 1, outlineOffset: -6 },
+  zone: { flex: 1 },
   light: { position: 'absolute', inset: 0, backgroundColor: TABLE.lit },
 });
