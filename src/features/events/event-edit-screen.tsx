@@ -1,5 +1,5 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -19,11 +19,12 @@ import { useGoBack } from '@/ui/go-back';
 import { Screen } from '@/ui/screen';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useParams } from '@/ui/use-params';
 
 /** With no id, it creates an event. */
 export function EventEditScreen(): ReactNode {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id } = useParams<'id'>();
   const event = useStanding(id);
   const last = useLastPlayed();
   const today = useToday();

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
@@ -23,11 +23,12 @@ import { SectionHeading } from '@/ui/section';
 import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
+import { useParams } from '@/ui/use-params';
 import { useEventSetting } from './use-event-setting';
 
 export function EventScreen(): ReactNode {
   const { t } = useTranslation();
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id } = useParams<'id'>();
   const event = useStanding(id);
   if (event === undefined) return <Screen title={t('terms.event')} />;
   return event ? <EventRounds event={event} /> : <MissingScreen />;

@@ -1,15 +1,15 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { GuideAddress } from '@/domain/guide';
 import { useStoredGuide } from '@/services/guide-editing';
 import { useRecentHeroIds } from '@/services/recent-heroes';
 import { Screen } from '@/ui/screen';
+import { useParams } from '@/ui/use-params';
 import { GuideEditor } from './guide-editor';
 
 export function GuideEditScreen(): ReactNode {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<Partial<Record<keyof GuideAddress, string>>>();
+  const params = useParams<keyof GuideAddress>();
   const stored = useStoredGuide({
     myHeroId: params.myHeroId || null,
     oppHeroId: params.oppHeroId || null,

@@ -1,5 +1,4 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,11 +17,12 @@ import { useGoBack } from '@/ui/go-back';
 import { Screen } from '@/ui/screen';
 import { Stack } from '@/ui/stack';
 import { toast } from '@/ui/toast';
+import { useParams } from '@/ui/use-params';
 import { LifeFields } from './life-fields';
 import { RetireHero } from './retire-hero';
 
 export function HeroEditScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id } = useParams<'id'>();
   return <HeroAsOpened key={id} id={id} />;
 }
 

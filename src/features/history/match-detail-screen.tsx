@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useMemo, type ReactNode } from 'react';
@@ -18,12 +18,13 @@ import { useGoBack } from '@/ui/go-back';
 import { List } from '@/ui/list';
 import { Screen } from '@/ui/screen';
 import { Inline } from '@/ui/stack';
+import { useParams } from '@/ui/use-params';
 import { LOG_ROW_HEIGHT, logItems, LogItemRow } from './log-rows';
 import { MatchOverview } from './match-overview';
 
 export function MatchDetailScreen(): ReactNode {
   const { t } = useTranslation();
-  const { id = '' } = useLocalSearchParams<{ id?: string }>();
+  const { id = '' } = useParams<'id'>();
   const match = useMatchDetail(id);
   if (match === undefined) return <Screen title={t('matchDetail.title')} />;
   return match ? <Detail key={match.id} match={match} /> : <MissingScreen />;

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MissingScreen } from '@/components/missing-screen';
@@ -12,11 +11,12 @@ import { useLastPlayed } from '@/services/match-list';
 import { useToday } from '@/services/today';
 import { Screen } from '@/ui/screen';
 import { toast } from '@/ui/toast';
+import { useParams } from '@/ui/use-params';
 import { MatchForm } from './match-form';
 
 /** Corrects a finished match. With no id it logs a result, as the next round of `eventId`. */
 export function MatchEditScreen(): ReactNode {
-  const { id, eventId } = useLocalSearchParams<{ id?: string; eventId?: string }>();
+  const { id, eventId } = useParams<'id' | 'eventId'>();
   return id ? <Correction key={id} id={id} /> : <NewResult key={eventId} eventId={eventId} />;
 }
 

@@ -1,4 +1,4 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
@@ -15,6 +15,7 @@ import { IconButton } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
+import { useParams } from '@/ui/use-params';
 import { ResultScreen } from './result-screen';
 import { TableSheets, type TableSheet } from './sheets/table-sheets';
 import { Table } from './table';
@@ -37,7 +38,7 @@ function Playing({ match }: { match: LiveMatch }): ReactNode {
   const guides = useGuidesFor(match.myHeroId, match.oppHeroId);
   const [sheet, setSheet] = useState<TableSheet | 'guide' | null>(null);
 
-  const isEnding = useLocalSearchParams().view === 'result';
+  const isEnding = useParams<'view'>().view === 'result';
   const show = (view: 'result' | undefined): void => router.setParams({ view });
   const leave = useStay(() => (isEnding ? show(undefined) : setSheet(sheet ? null : 'menu')));
 

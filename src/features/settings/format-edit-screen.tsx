@@ -1,5 +1,4 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useLocalSearchParams } from 'expo-router';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
@@ -21,10 +20,11 @@ import { useGoBack } from '@/ui/go-back';
 import { Screen } from '@/ui/screen';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useParams } from '@/ui/use-params';
 
 /** Without an id it adds a format. */
 export function FormatEditScreen(): ReactNode {
-  const { id } = useLocalSearchParams<{ id?: string }>();
+  const { id } = useParams<'id'>();
   // As it was on opening, so that deleting it does not change the screen that slides away.
   const [format] = useState(useFormat(id));
   return id && !format ? <MissingScreen /> : <FormatEditor format={format} />;

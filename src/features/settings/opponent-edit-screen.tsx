@@ -1,5 +1,4 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +15,7 @@ import { useConfirm } from '@/ui/confirm';
 import { useGoBack } from '@/ui/go-back';
 import { Screen } from '@/ui/screen';
 import { Stack } from '@/ui/stack';
+import { useParams } from '@/ui/use-params';
 
 const resolver = valibotResolver(v.object({ name: nameField() }));
 
@@ -26,7 +26,7 @@ interface Props {
 
 export function OpponentEditScreen(): ReactNode {
   const { t } = useTranslation();
-  const { matchId } = useLocalSearchParams<{ matchId?: string }>();
+  const { matchId } = useParams<'matchId'>();
   const opponents = useOpponents();
   if (!opponents) return <Screen title={t('opponentForm.title')} />;
   return <OpponentEditor opponents={opponents} matchId={matchId} />;

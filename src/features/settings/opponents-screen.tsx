@@ -28,6 +28,7 @@ export function OpponentsScreen(): ReactNode {
     >
       {count === 0 && (
         <EmptyState
+          testID="opponents-empty"
           icon={Users}
           title={t('opponentList.none')}
           message={t('opponentList.noneHint')}

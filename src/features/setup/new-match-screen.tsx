@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -8,6 +7,7 @@ import { useGuidesFor } from '@/services/guides';
 import { useFormat, useHero, useLive } from '@/services/live';
 import { deleteMatch } from '@/services/match';
 import { Stack } from '@/ui/stack';
+import { useParams } from '@/ui/use-params';
 import { DoubleTapShield, type Shield } from './double-tap-shield';
 import { FormatStep } from './format-step';
 import { InProgressSheet } from './in-progress-sheet';
@@ -23,7 +23,7 @@ type Params = Partial<Record<'myHeroId' | 'formatId' | 'eventId' | 'round', stri
 export function NewMatchScreen(): ReactNode {
   const { t } = useTranslation();
   const run = useCommand();
-  const params = useLocalSearchParams<Params>();
+  const params = useParams<keyof Params>();
   const steps = useSteps({
     myHeroId: useHero(params.myHeroId)?.id ?? null,
     formatId: useFormat(params.formatId)?.id ?? null,
