@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { HERO_CLASSES } from '@/domain/hero';
+import { useFormats } from '@/i18n/formats';
 import { useLive } from '@/services/live';
 import { ChoiceField } from '@/ui/choice-field';
 import type { FieldProps } from '@/ui/field';
@@ -17,11 +18,12 @@ interface Props extends FieldProps {
 /** Offers the game's classes, and any other that an imported hero has. */
 export function ClassField({ noneTitle, ...field }: Props): ReactNode {
   const { className } = useHeroText();
+  const { compare } = useFormats();
   const heroes = useLive((state) => state.heroes);
   const inUse = [field.value ?? [], ...heroes.map((hero) => hero.classes)].flat();
   const choices = [...new Set([...HERO_CLASSES, ...inUse])]
     .map((value) => ({ value, title: className(value) }))
-    .sort((a, b) => a.title.localeCompare(b.title));
+    .sort((a, b) => compare(a.title, b.title));
 
   return (
     <ChoiceField

@@ -5,6 +5,7 @@ import type { Side } from '@/domain/results';
 import { useFormat, useLive } from '@/services/live';
 import { useRecentHeroIds } from '@/services/recent-heroes';
 import { Row } from '@/ui/row';
+import { Stack } from '@/ui/stack';
 import { HeroBrowser } from './hero-browser';
 import { HeroMark } from './hero-mark';
 import { HeroRow } from './hero-row';
@@ -41,13 +42,17 @@ export function HeroPicker(props: HeroPickerProps): ReactNode {
     { key: 'others', title: t('heroPicker.others'), items: others },
   ];
 
+  // In a browser, a list's header is as wide as its content unless a Stack stretches it.
   const noneRow = none && (
-    <Row
-      testID="hero-option-none"
-      title={none.title}
-      leading={<HeroMark hero={null} />}
-      onPress={none.onPick}
-    />
+    <Stack>
+      {' '}
+      <Row
+        testID="hero-option-none"
+        title={none.title}
+        leading={<HeroMark hero={null} />}
+        onPress={none.onPick}
+      />
+    </Stack>
   );
 
   return (

@@ -10,8 +10,9 @@ import { HeroMark } from './hero-mark';
 import { useHeroText } from './hero-text';
 
 export function LifeFigure({ life }: { life: number }): ReactNode {
+  const { t } = useTranslation();
   return (
-    <Inline gap="xs">
+    <Inline gap="xs" role="img" aria-label={t('terms.life', { life })}>
       <Icon glyph={Heart} size={14} tone="muted" />
       <Text variant="figure">{life}</Text>
     </Inline>
@@ -25,15 +26,12 @@ interface Props extends Pick<RowProps, 'onPress' | 'leads' | 'testID'> {
 
 /** Full name, class and life, since several heroes share a name. */
 export function HeroRow({ hero, formatId, ...row }: Props): ReactNode {
-  const { t } = useTranslation();
   const classes = useHeroText().classes(hero);
   const life = (formatId === undefined ? null : lifeIn(hero, formatId)) ?? printedLife(hero);
-  const label = [hero.name, classes, life && t('terms.life', { life })].filter(Boolean).join(', ');
 
   return (
     <Row
       {...row}
-      aria-label={row.onPress && label}
       title={hero.name}
       detail={classes}
       leading={<HeroMark hero={hero} />}

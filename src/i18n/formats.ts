@@ -6,7 +6,7 @@ export interface Formats {
   date(at: number): string;
   /** Sat, 3 Oct 2026 */
   weekday(at: number): string;
-  /** Oct 26 */
+  /** Oct 2026 */
   month(at: number): string;
   /** 18:05 */
   time(at: number): string;
@@ -16,6 +16,8 @@ export interface Formats {
   number(value: number): string;
   /** From 66.7 to "66.7%", and from null to a dash. */
   percent(value: number | null): string;
+  /** Alphabetical order. `localeCompare` builds a collator for every comparison on Android. */
+  compare(a: string, b: string): number;
 }
 
 /** Building a formatter is slow, so each is built when it is first used, and kept. */
@@ -32,22 +34,24 @@ function build(language: string): Formats {
   const numbers = (options: Intl.NumberFormatOptions): ((value: number) => string) =>
     lazy(() => new Intl.NumberFormat(locale, { maximumFractionDigits: 1, ...options }));
   const share = numbers({ style: 'percent', minimumFractionDigits: 1 });
+  let collator: Intl.Collator | undefined;
   const day = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 
   return {
     date: dates(day),
     weekday: dates({ ...day, weekday: 'short' }),
-    month: dates({ month: 'short', year: '2-digit' }),
+    month: dates({ month: 'short', year: 'numeric' }),
     time: dates({ hour: 'numeric', minute: '2-digit' }),
     timestamp: dates({ hour: '2-digit', minute: '2-digit', second: '2-digit', hourCycle: 'h23' }),
     number: numbers({}),
     percent: (value) => (value === null ? '–' : share(value / 100)),
+    compare: (a, b) => (collator ??= new Intl.Collator(locale)).compare(a, b),
   };
 }
 
 const built: Record<string, Formats> = {};
 
-/** Dates and numbers in the app's language. */
+/** Dates, numbers and order in the app's language. */
 export function useFormats(): Formats {
   const { language } = useTranslation().i18n;
   return (built[language] ??= build(language));

@@ -23,13 +23,15 @@ interface Props extends Omit<TouchableProps, 'children'> {
 
 export function Button({
   label,
-  kind = 'secondary',
+  kind: wanted = 'secondary',
   icon,
   grow,
   style,
   ...props
 }: Props): ReactNode {
   const styles = useStyles();
+  // Faded yellow is a muddy brown.
+  const kind = props.disabled && wanted === 'primary' ? 'secondary' : wanted;
   const isQuiet = kind === 'quiet' || kind === 'quietDanger';
   return (
     <Touchable

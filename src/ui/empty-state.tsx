@@ -32,12 +32,17 @@ export function EmptyState({ icon, title, message, children, level, testID }: Pr
           {message}
         </Text>
       ) : null}
-      {children}
+      {children ? (
+        <Stack gap="s" style={styles.actions}>
+          {children}
+        </Stack>
+      ) : null}
     </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.xxl },
+  empty: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.xl },
   message: { maxWidth: 360 },
+  actions: { minWidth: 200, maxWidth: '100%', marginTop: SPACE.s },
 });

@@ -1,6 +1,12 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  type TextInputProps,
+} from 'react-native';
 import { Field, useFieldStyles, type FieldProps } from './field';
 import { TYPE } from './text';
 import { useColors, useScheme } from './theme';
@@ -15,6 +21,9 @@ export interface InputProps extends Omit<TextInputProps, 'value' | 'onChangeText
 export function Input({ value, onChangeText, style, ...props }: InputProps): ReactNode {
   const colors = useColors();
   const box = useFieldStyles().box;
+  // A long text scrolls inside its box, or its cursor would end up under a phone's keyboard.
+  const { height } = useWindowDimensions();
+  const cap = props.multiline && Platform.OS !== 'web' && { maxHeight: height * 0.3 };
   // In a phone's sheet a new `value` arrives one render late, and would make the cursor jump.
   const [typed, setTyped] = useState({ text: value, over: value });
   if (typed.over !== value) setTyped({ text: value, over: value });
@@ -29,7 +38,14 @@ export function Input({ value, onChangeText, style, ...props }: InputProps): Rea
       placeholderTextColor={colors.muted}
       keyboardAppearance={useScheme()}
       maxFontSizeMultiplier={2}
-      style={[TYPE.body, box, { color: colors.text }, props.multiline && styles.multiline, style]}
+      style={[
+        TYPE.body,
+        box,
+        { color: colors.text },
+        props.multiline && styles.multiline,
+        style,
+        cap,
+      ]}
       {...props}
     />
   );

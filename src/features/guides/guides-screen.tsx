@@ -1,25 +1,22 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { editGuide } from '@/components/guide-link';
-import { MAX_LENGTH } from '@/domain/limits';
+import { SearchArea } from '@/components/search-area';
 import { useAllGuides } from '@/services/guide-editing';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { HeadedList } from '@/ui/headed-list';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
-import { SearchField } from '@/ui/search-field';
-import { Stack } from '@/ui/stack';
 import { useGuideGroups } from './use-guide-groups';
 
 export function GuidesScreen(): ReactNode {
   const { t } = useTranslation();
   const stored = useAllGuides();
-  const [query, setQuery] = useState('');
-  const groups = useGuideGroups(stored?.guides ?? [], stored?.drafts ?? [], query);
+  const groupsFor = useGuideGroups(stored?.guides ?? [], stored?.drafts ?? []);
   const isEmpty = stored && stored.guides.length + stored.drafts.length === 0;
 
   const add = (
@@ -32,9 +29,9 @@ export function GuidesScreen(): ReactNode {
     />
   );
 
-  const nothingFound = (
+  const nothingFound = (showAll: () => void): ReactElement => (
     <EmptyState icon={SearchX} title={t('guides.notFound')} message={t('guides.notFoundHint')}>
-      <Button label={t('guides.showAll')} onPress={() => setQuery('')} />
+      <Button label={t('guides.showAll')} onPress={showAll} />
     </EmptyState>
   );
 
@@ -44,24 +41,19 @@ export function GuidesScreen(): ReactNode {
         <EmptyState icon={BookOpen} title={t('guides.empty')} message={t('guides.emptyHint')} />
       )}
       {isEmpty === false && (
-        <Stack grow gap="s">
-          <Stack inset>
-            <SearchField
-              testID="guide-search"
-              label={t('guides.search')}
-              maxLength={MAX_LENGTH.search}
-              value={query}
-              onChangeText={setQuery}
+        <SearchArea testID="guide-search" label={t('guides.search')}>
+          {(query, clear) => (
+            <HeadedList
+              groups={groupsFor(query)}
+              dataKey={query}
+              keyOf={(entry) => entry.key}
+              empty={nothingFound(clear)}
+              render={({ address, row }) => (
+                <Row {...row} leads onPress={() => editGuide(address)} />
+              )}
             />
-          </Stack>
-          <HeadedList
-            groups={groups}
-            dataKey={query}
-            keyOf={(entry) => entry.key}
-            empty={nothingFound}
-            render={({ address, row }) => <Row {...row} leads onPress={() => editGuide(address)} />}
-          />
-        </Stack>
+          )}
+        </SearchArea>
       )}
     </Screen>
   );

@@ -9,6 +9,7 @@ import {
   type GuideDraft,
 } from '@/domain/guide';
 import { matcher } from '@/domain/text';
+import { useFormats } from '@/i18n/formats';
 import { useLive } from '@/services/live';
 import type { Group } from '@/ui/headed-list';
 import type { RowProps } from '@/ui/row';
@@ -21,27 +22,31 @@ export interface GuideEntry {
   row: RowProps;
 }
 
+/** The start of a text on one line. A dot parts the lines that end without punctuation. */
 function excerpt(text: string): string {
-  const letters = [
-    ...text
-      .trim()
-      .slice(0, 4 * EXCERPT_LENGTH)
-      .replace(/\s*\n\s*/g, ' · '),
-  ];
-  const start = letters.slice(0, EXCERPT_LENGTH).join('');
-  return letters.length > EXCERPT_LENGTH ? `${start.trimEnd()}…` : start;
+  const line = text
+    .trim()
+    .slice(0, 4 * EXCERPT_LENGTH)
+    .replace(/([.:;,!?])\s*\n\s*/g, '$1 ')
+    .replace(/\s*\n\s*/g, ' · ');
+  const letters = [...line];
+  if (letters.length <= EXCERPT_LENGTH) return line;
+  const wholeWords = letters
+    .slice(0, EXCERPT_LENGTH)
+    .join('')
+    .replace(/\s+\S*$/, '');
+  return `${wholeWords} …`;
 }
 
 /** Drafts, then the guides that the query finds, under each of my heroes. */
 export function useGuideGroups(
   guides: Guide[],
   drafts: GuideDraft[],
-  query: string,
-): Group<GuideEntry>[] {
+): (query: string) => Group<GuideEntry>[] {
   const { t } = useTranslation();
   const titleOf = useMatchupTitle();
   const heroes = useLive((state) => state.heroes);
-  const matches = query.trim() === '' ? () => true : matcher(query);
+  const { compare } = useFormats();
 
   function draftEntry({ address, input }: GuideDraft): GuideEntry {
     const matchup = matchupOf(input);
@@ -64,16 +69,22 @@ export function useGuideGroups(
   }
 
   const rank = (guide: Guide): number => SCOPES.indexOf(scopeOf(guide));
-  const byHero = heroes.map((hero) => ({
-    key: `hero:${hero.id}`,
-    title: hero.name,
-    items: guides
-      .filter((guide) => guide.myHeroId === hero.id)
-      .filter((guide) => matches([hero.name, titleOf(guide), guide.oppClass, guide.text].join(' ')))
-      .sort((a, b) => rank(a) - rank(b) || titleOf(a).localeCompare(titleOf(b)))
-      .map(guideEntry),
-  }));
-  const unfinished = drafts.filter((draft) => matches(draft.input.text)).map(draftEntry);
 
-  return [{ key: 'drafts', title: t('guides.drafts'), items: unfinished }, ...byHero];
+  return (query) => {
+    const matches = query.trim() === '' ? () => true : matcher(query);
+    const byHero = heroes.map((hero) => ({
+      key: `hero:${hero.id}`,
+      title: hero.name,
+      items: guides
+        .filter((guide) => guide.myHeroId === hero.id)
+        .filter((guide) =>
+          matches([hero.name, titleOf(guide), guide.oppClass, guide.text].join(' ')),
+        )
+        .sort((a, b) => rank(a) - rank(b) || compare(titleOf(a), titleOf(b)))
+        .map(guideEntry),
+    }));
+    const unfinished = drafts.filter((draft) => matches(draft.input.text)).map(draftEntry);
+
+    return [{ key: 'drafts', title: t('guides.drafts'), items: unfinished }, ...byHero];
+  };
 }

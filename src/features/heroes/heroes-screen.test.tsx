@@ -36,7 +36,9 @@ test('a hero is added once its fields are right, and nothing typed is lost befor
   expect(customHeroes(phone)).toMatchObject([
     { name: 'Test Knight', heroClass: 'Warrior/Bard', lifeByFormat: '{"blitz":20}' },
   ]);
-  expect(screen.getByLabelText('Test Knight, Warrior / Bard, 20 life')).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', { name: 'Test Knight Warrior / Bard 20 life' }),
+  ).toBeOnTheScreen();
 });
 
 test('an unused hero is deleted after a question', async () => {

@@ -7,6 +7,7 @@ import { HeroBrowser } from '@/components/hero-browser';
 import { HeroRow } from '@/components/hero-row';
 import { useHeroText } from '@/components/hero-text';
 import type { Hero } from '@/domain/hero';
+import { useFormats } from '@/i18n/formats';
 import { useLive } from '@/services/live';
 import { Button } from '@/ui/button';
 import type { Group } from '@/ui/headed-list';
@@ -17,13 +18,14 @@ import { CatalogHeroSheet } from './catalog-hero-sheet';
 function useHeroGroups(): Group<Hero>[] {
   const { t } = useTranslation();
   const { className } = useHeroText();
+  const { compare } = useFormats();
   const heroes = useLive((state) => state.heroes);
   const catalog = heroes.filter((hero) => hero.builtIn);
   const ofClass = (name?: string): Hero[] => catalog.filter((hero) => hero.classes[0] === name);
 
   const classes = [...new Set(catalog.flatMap((hero) => hero.classes[0] ?? []))]
     .map((name) => ({ key: `class:${name}`, title: className(name), items: ofClass(name) }))
-    .sort((a, b) => a.title.localeCompare(b.title));
+    .sort((a, b) => compare(a.title, b.title));
 
   return [
     { key: 'custom', title: t('heroes.custom'), items: heroes.filter((hero) => !hero.builtIn) },

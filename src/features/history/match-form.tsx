@@ -1,6 +1,6 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SaveButton } from '@/components/save-button';
 import { useCommand } from '@/components/use-command';
@@ -12,6 +12,7 @@ import { useToday } from '@/services/today';
 import { useGoBack } from '@/ui/go-back';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
+import { SwitchRow } from '@/ui/switch-row';
 import { toast } from '@/ui/toast';
 import { GameFields } from './game-fields';
 import { PlayerFields } from './player-fields';
@@ -54,6 +55,21 @@ export function MatchForm({ title, initial, bye, save }: Props): ReactNode {
       <Section title={t('matchEdit.setting')}>
         <SettingFields control={control} lastDay={lastDay} />
       </Section>
+      {!bye && (
+        <Controller
+          control={control}
+          name="wentToTime"
+          render={({ field }) => (
+            <SwitchRow
+              testID="went-to-time-switch"
+              title={t('matchDetail.wentToTime')}
+              detail={t('matchEdit.wentToTimeHint')}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      )}
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ByeButton, NextRoundButton } from '@/components/event-buttons';
 import { EventRecord } from '@/components/event-record';
-import { useLatestOpenEvent } from '@/services/events';
+import type { Standing } from '@/domain/event';
 import { useLive } from '@/services/live';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -18,27 +18,26 @@ import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 
-/** The latest open event, and always a way to all events. */
-export function EventCard(): ReactNode {
+const showAll = (): void => router.navigate('/events');
+
+/** The way to all events while none is open. */
+export function EventsRow(): ReactNode {
   const { t } = useTranslation();
-  const event = useLatestOpenEvent();
+  return (
+    <Row
+      leads
+      testID="all-events"
+      title={t('events.title')}
+      detail={t('events.invitation')}
+      leading={<Icon glyph={Trophy} tone="muted" />}
+      onPress={showAll}
+    />
+  );
+}
+
+export function EventCard({ event }: { event: Standing }): ReactNode {
+  const { t } = useTranslation();
   const eventOnTable = useLive((state) => state.match?.eventId);
-  const showAll = (): void => router.navigate('/events');
-
-  if (event === undefined) return null;
-  if (event === null) {
-    return (
-      <Row
-        leads
-        testID="all-events"
-        title={t('events.title')}
-        detail={t('events.invitation')}
-        leading={<Icon glyph={Trophy} tone="muted" />}
-        onPress={showAll}
-      />
-    );
-  }
-
   const all = <Button kind="quiet" testID="all-events" label={t('events.all')} onPress={showAll} />;
 
   return (

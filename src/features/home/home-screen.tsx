@@ -1,29 +1,31 @@
 import { router, useIsFocused } from 'expo-router';
-import Swords from 'lucide-react-native/icons/swords';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MatchRow } from '@/components/match-row';
 import { hasChanges } from '@/domain/table';
+import { useLatestOpenEvent } from '@/services/events';
 import { useLive } from '@/services/live';
 import { useMatches } from '@/services/match-list';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { Inline } from '@/ui/stack';
 import { BackupReminder } from './backup-reminder';
-import { EventCard } from './event-card';
+import { EventCard, EventsRow } from './event-card';
 import { ResumeCard } from './resume-card';
+import { Welcome } from './welcome';
 
 const RECENT_MATCHES = 5;
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const recent = useMatches({}, RECENT_MATCHES);
+  const event = useLatestOpenEvent();
   // Home lies under the table, where it must not redraw with every tap and tick.
   const isFocused = useIsFocused();
   const match = useLive((state) => (isFocused ? state.match : null));
   const hasQuickGame = useLive((state) => isFocused && hasChanges(state.tables.quick));
+  const isUnused = recent?.length === 0 && !match;
 
   const footer = (
     <Inline wrap>
@@ -36,7 +38,7 @@ export function HomeScreen(): ReactNode {
       <Button
         grow
         testID="new-match"
-        kind={match ? 'secondary' : 'primary'}
+        kind={match || event ? 'secondary' : 'primary'}
         label={t('home.newMatch')}
         onPress={() => router.navigate('/new-match')}
       />
@@ -47,10 +49,8 @@ export function HomeScreen(): ReactNode {
     <Screen tab title={t('appName')} footer={footer}>
       {match && <ResumeCard match={match} />}
       <BackupReminder />
-      <EventCard />
-      {recent?.length === 0 && !match && (
-        <EmptyState icon={Swords} title={t('home.welcomeTitle')} message={t('home.welcome')} />
-      )}
+      {event && <EventCard event={event} />}
+      {event === null && recent && (isUnused ? <Welcome /> : <EventsRow />)}
       {!!recent?.length && (
         <Section title={t('home.recent')}>
           {recent.map((summary) => (

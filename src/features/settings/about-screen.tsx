@@ -17,6 +17,10 @@ const CREDITS = [
   { credit: 'icons', url: 'https://lucide.dev' },
 ] as const;
 
+/** Word for word as the publisher's terms for fan apps prescribe it, and so not translated. */
+const NOTICE =
+  'Card Game Life Counter is in no way affiliated with Legend Story Studios. Legend Story Studios®, Flesh and Blood™, and set names are trademarks of Legend Story Studios. Flesh and Blood characters, cards, logos, and art are property of Legend Story Studios.';
+
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
   return (
@@ -31,8 +35,11 @@ export function AboutScreen(): ReactNode {
         </Stack>
       </Inline>
       <Section title={t('about.unofficialTitle')}>
-        <Stack inset>
+        <Stack inset gap="s">
           <Text>{t('about.unofficial')}</Text>
+          <Text variant="caption" tone="muted" accessibilityLanguage="en">
+            {NOTICE}
+          </Text>
         </Stack>
       </Section>
       <Section title={t('about.privacyTitle')}>

@@ -1,18 +1,17 @@
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_LENGTH } from '@/domain/limits';
+import { SearchArea } from '@/components/search-area';
 import { matcher } from '@/domain/text';
+import { useFormats } from '@/i18n/formats';
 import { useOpponents, type Opponent } from '@/services/opponents';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
 import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
-import { SearchField } from '@/ui/search-field';
-import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 
 export function OpponentsScreen(): ReactNode {
@@ -47,32 +46,23 @@ export function OpponentsScreen(): ReactNode {
 
 /** In alphabetical order, which puts two spellings of one person next to each other. */
 function OpponentList({ opponents }: { opponents: Opponent[] }): ReactNode {
-  const { t, i18n } = useTranslation();
-  const [query, setQuery] = useState('');
-  const sorted = useMemo(() => {
-    const collator = new Intl.Collator(i18n.language);
-    return [...opponents].sort((a, b) => collator.compare(a.name, b.name));
-  }, [opponents, i18n.language]);
-  const isFound = matcher(query);
+  const { t } = useTranslation();
+  const { compare } = useFormats();
+  const sorted = useMemo(
+    () => [...opponents].sort((a, b) => compare(a.name, b.name)),
+    [opponents, compare],
+  );
 
-  return (
-    <Stack grow gap="s">
-      <Stack inset>
-        <SearchField
-          testID="opponent-search"
-          label={t('opponentList.search')}
-          maxLength={MAX_LENGTH.search}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </Stack>
+  function list(query: string, clear: () => void): ReactNode {
+    const isFound = matcher(query);
+    return (
       <List
         items={sorted.filter(({ name }) => isFound(name))}
         dataKey={query}
         keyOf={({ name }) => name}
         empty={
           <EmptyState icon={SearchX} title={t('opponentList.notFound')}>
-            <Button label={t('common.clearSearch')} onPress={() => setQuery('')} />
+            <Button label={t('common.clearSearch')} onPress={clear} />
           </EmptyState>
         }
         render={({ name, matches, matchId }) => (
@@ -89,6 +79,12 @@ function OpponentList({ opponents }: { opponents: Opponent[] }): ReactNode {
           />
         )}
       />
-    </Stack>
+    );
+  }
+
+  return (
+    <SearchArea testID="opponent-search" label={t('opponentList.search')}>
+      {list}
+    </SearchArea>
   );
 }

@@ -30,7 +30,7 @@ function HeroPlate({ player, hero, life, onChange, testID }: Corner): ReactNode 
   const { color, glyph } = classLook(hero.classes[0]);
   const [firstName, ...epithet] = hero.name.split(', ');
   const shownLife = /^\d\d?$/.test(life.trim()) ? life.trim() : '?';
-  const spoken = [player, hero.name, classes, t('terms.life', { life: shownLife })].join(', ');
+  const spoken = [player, hero.name, classes, `${t('setup.life')} ${shownLife}`].join(', ');
 
   return (
     <Touchable
