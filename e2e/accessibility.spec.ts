@@ -5,23 +5,27 @@ import { walk } from '../scripts/tour/leg';
 import { TOUR } from '../scripts/tour/tour';
 import { expect, shown, test } from './support/test';
 
-const SCHEMES = ['light', 'dark'] as const;
+async function violationsOn(page: Page) {
+  // Reading axe into the page takes as long as running it, so that is done once.
+  const isLoaded = await page.evaluate(() => 'axe' in window);
+  const { violations } = await new AxeBuilder({ page, axeSource: isLoaded ? ';' : undefined })
+    // It differs only for frames, and saves opening a page for each run.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`),
+  );
+}
 
-/** Runs every rule that axe runs by default, in both themes. */
+/** In the theme that is showing, and then in the other. */
 async function expectNoViolation(page: Page, name: string) {
-  for (const colorScheme of SCHEMES) {
-    await page.emulateMedia({ colorScheme });
-    await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn))));
-    // Legacy mode differs only for frames, and saves opening a page for each run.
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
-    const found = violations.flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${id}: ${node.html.slice(0, 300)} ${node.failureSummary}`),
-    );
-    expect.soft(found, `${name}, ${colorScheme}`).toEqual([]);
-  }
+  const isDark = await page.evaluate(() => matchMedia('(prefers-color-scheme: dark)').matches);
+  const [showing, other] = isDark ? (['dark', 'light'] as const) : (['light', 'dark'] as const);
+  expect.soft(await violationsOn(page), `${name}, ${showing}`).toEqual([]);
+  await page.emulateMedia({ colorScheme: other });
+  await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => setTimeout(drawn))));
+  expect.soft(await violationsOn(page), `${name}, ${other}`).toEqual([]);
 }
 
 test('the tour stops at every route', () => {

@@ -97,7 +97,8 @@ function plan(args: string[]): Shoot {
     };
   }
   const folder = join('screenshots.local.tour', [language, theme, size, text].join('-'));
-  const take = (page: Page, name: string): Promise<void> => takeScreenfuls(page, join(folder, name));
+  const take = (page: Page, name: string): Promise<void> =>
+    takeScreenfuls(page, join(folder, name));
   return { folder, legs: legs(values.leg), device, textSize, take };
 }
 
@@ -106,7 +107,6 @@ async function shootLeg(browser: Browser, baseURL: string, shoot: Shoot, leg: Le
     ...shoot.device,
     baseURL,
     hasTouch: true,
-    timezoneId: 'Europe/Berlin',
     serviceWorkers: 'block',
     // The alarm is then a steady red, and no picture catches it between flashes.
     reducedMotion: 'reduce',

@@ -6,11 +6,13 @@ import type { Page } from '@playwright/test';
 
 import { importBackup, type FileToImport } from '../../e2e/support/backup';
 import { shown } from '../../e2e/support/test';
+import { startOfDay } from '../../src/domain/days';
+import { MINUTE_MS } from '../../src/domain/timer';
 import { writeSeason } from '../season';
 
-/** Late on an Armory night, after the season's last four rounds. In Europe/Berlin. */
 const DAY = '2026-10-08';
-const START = Date.parse(`${DAY}T22:20:00+02:00`);
+/** Late on an Armory night, after the season's last four rounds. */
+const START = startOfDay(DAY) + (22 * 60 + 20) * MINUTE_MS;
 
 /** Long enough for a sheet to have slid in. */
 const SETTLE_MS = 200;
@@ -38,7 +40,7 @@ export function jsonFile(name: string, content: string | Buffer): FileToImport {
 export function season(): string {
   const folder = mkdtempSync(join(tmpdir(), 'season-'));
   const path = join(folder, 'season.json');
-  writeSeason(path, { matches: 160, lastDay: DAY });
+  writeSeason(path, { matches: 160, seed: 13, lastDay: DAY });
   const text = readFileSync(path, 'utf8');
   rmSync(folder, { recursive: true });
   return text;
@@ -52,8 +54,11 @@ export function importSeason(page: Page): Promise<void> {
 export async function tapRow(page: Page, testID: string): Promise<void> {
   const rows = shown(page, testID);
   await rows.first().waitFor();
-  const tops = await rows.evaluateAll((all) => all.map((row) => row.getBoundingClientRect().top));
-  await rows.nth(tops.indexOf(Math.min(...tops))).tap();
+  const topmost = await rows.evaluateAll((all) => {
+    const top = (row: Element): number => row.getBoundingClientRect().top;
+    return all.sort((a, b) => top(a) - top(b))[0]?.textContent ?? '';
+  });
+  await rows.filter({ hasText: topmost }).first().tap();
 }
 
 export async function walk(

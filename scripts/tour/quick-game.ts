@@ -28,7 +28,6 @@ export const quickGame: Leg = {
     for (const [seat, { name, hero }] of PLAYERS.entries()) {
       await shown(page, `player-name-${seat + 1}`).fill(name);
       await tap(page, `player-hero-${seat + 1}`);
-      if (seat === 0) await stop('hero-sheet', 'hero-option-none');
       await pickHero(page, hero);
     }
     await stop('quick-players', 'save-players');

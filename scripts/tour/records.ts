@@ -22,13 +22,11 @@ async function readHistory({ page, stop }: Visit): Promise<void> {
   await stop('history-filtered', 'remove-all');
   await shown(page, 'note-search').fill('dragon');
   await stop('history-nothing-found', 'clear-filters');
-  await tap(page, 'clear-filters', 'log-result', 'save-match');
-  await stop('log-result', 'save-match');
-  await tap(page, 'back');
+  await tap(page, 'clear-filters');
 
   await tapRow(page, 'match-row');
   await stop('match-detail', 'life-chart');
-  await tap(page, 'match-note');
+  await tap(page, 'game-note');
   await stop('note', 'save-note');
   await tap(page, 'close-sheet', 'edit-match');
   await stop('match-edit', 'save-match');
@@ -46,6 +44,8 @@ async function readEvents({ page, stop }: Visit): Promise<void> {
   await stop('event-bye', 'confirm');
   await tap(page, 'confirm');
   await stop('event', 'match-row');
+  await tap(page, 'log-result', 'save-match');
+  await stop('log-result', 'save-match');
 }
 
 /** A season, read at home. */
