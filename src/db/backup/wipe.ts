@@ -1,5 +1,6 @@
 import { seedCatalog } from '../catalog';
 import type { Db } from '../schema';
+import { emptyLog } from './log';
 import { run } from './run';
 
 /**
@@ -25,5 +26,5 @@ export async function wipe(db: Db): Promise<void> {
 /** Deleted text stays in the file's free pages and in the log until both are rewritten. */
 export async function compact(db: Db): Promise<void> {
   await run(db, 'VACUUM');
-  await run(db, 'PRAGMA wal_checkpoint(TRUNCATE)');
+  await emptyLog(db);
 }

@@ -1,5 +1,6 @@
 /** One import is staged at a time. Each step holds the connection, so two cannot interleave. */
 import { writeBackup } from '@/db/backup/export';
+import { emptyLog, letLogGrow } from '@/db/backup/log';
 import { mergeStaged } from '@/db/backup/merge';
 import { countContents, planMerge } from '@/db/backup/plan';
 import { checkReferences } from '@/db/backup/references';
@@ -81,14 +82,29 @@ export function previewFile(
 }
 
 /** After a failure the file is still staged, so it can be tried again. */
-export async function mergeFile(
+async function applyStaged(
+  services: Services,
+  apply: (db: Db) => Promise<ImportReport>,
+): Promise<ImportReport> {
+  try {
+    const report = await write(services, async (db) => {
+      await letLogGrow(db);
+      return apply(db);
+    });
+    await discardStaged(services).catch(console.warn);
+    return report;
+  } finally {
+    // The result need not wait for this.
+    emptyLog(services.db).catch(console.warn);
+  }
+}
+
+export function mergeFile(
   services: Services,
   options: { takeGuideIds?: string[]; onProgress?: OnProgress } = {},
 ): Promise<ImportReport> {
   const now = services.device.clock.now();
-  const report = await write(services, (db) => mergeStaged(db, { ...options, now }));
-  await discardStaged(services).catch(console.warn);
-  return report;
+  return applyStaged(services, (db) => mergeStaged(db, { ...options, now }));
 }
 
 /**
@@ -109,7 +125,7 @@ export async function replaceWithFile(
   onProgress: OnProgress = () => undefined,
 ): Promise<ImportReport> {
   try {
-    const report = await write(services, async (db) => {
+    const report = await applyStaged(services, async (db) => {
       const share = isEmpty(await countContents(db, 'main')) ? 0 : SAFETY_COPY_SHARE;
       if (share > 0) await keepSafetyCopy(services, db, (done) => onProgress(done * share));
 
@@ -124,7 +140,6 @@ export async function replaceWithFile(
       return replaced;
     });
     services.filter.setState({}, true);
-    await discardStaged(services).catch(console.warn);
     return report;
   } finally {
     await readStatus(services.db)
