@@ -1,7 +1,8 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { Files, PickedFile } from './contract';
+import type { Content, Files, PickedFile } from './contract';
 
-const KEPT_FOLDER = 'kept';
+/** A cache, because Safari before 26 lets no page write to the private file system. */
+const KEPT = 'kept';
 
 /** The browser reads a download from its address some time after the click. */
 const DOWNLOAD_LIFETIME_MS = 60_000;
@@ -15,9 +16,13 @@ function readable(file: File): PickedFile {
   };
 }
 
-async function keptFolder(): Promise<FileSystemDirectoryHandle> {
-  const root = await navigator.storage.getDirectory();
-  return root.getDirectoryHandle(KEPT_FOLDER, { create: true });
+const addressOf = (name: string): string => new URL(name, location.origin).href;
+
+/** A blob's bytes are the browser's to hold, outside the page's heap. */
+async function blobOf(content: Content, type?: string): Promise<Blob> {
+  const pieces: Blob[] = [];
+  await content(async (text) => void pieces.push(new Blob([text])));
+  return new Blob(pieces, { type });
 }
 
 export const files: Files = {
@@ -31,12 +36,8 @@ export const files: Files = {
   },
 
   async send({ name, mimeType, content }) {
-    // A blob's bytes are the browser's to hold, outside the page's heap.
-    const pieces: Blob[] = [];
-    await content(async (text) => void pieces.push(new Blob([text])));
-
     const link = document.createElement('a');
-    link.href = URL.createObjectURL(new Blob(pieces, { type: mimeType }));
+    link.href = URL.createObjectURL(await blobOf(content, mimeType));
     link.download = name;
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_LIFETIME_MS);
@@ -44,26 +45,21 @@ export const files: Files = {
   },
 
   async keep(name, content) {
-    const handle = await (await keptFolder()).getFileHandle(name, { create: true });
-    const stream = await handle.createWritable();
-    try {
-      await content((text) => stream.write(text));
-    } catch (error) {
-      await stream.abort();
-      throw error;
-    }
-    await stream.close();
+    const response = new Response(await blobOf(content));
+    await (await caches.open(KEPT)).put(addressOf(name), response);
   },
 
   async openKept(name) {
-    const handle = await (await keptFolder()).getFileHandle(name);
-    return readable(await handle.getFile());
+    const response = await caches.match(addressOf(name), { cacheName: KEPT });
+    if (!response) throw new Error(`The browser no longer has ${name}.`);
+    return readable(new File([await response.blob()], name));
   },
 
   async tidy(exceptKept) {
-    const folder = await keptFolder();
-    for await (const name of folder.keys()) {
-      if (name !== exceptKept) await folder.removeEntry(name);
+    const kept = await caches.open(KEPT);
+    for (const request of await kept.keys()) {
+      const isSpared = exceptKept !== undefined && request.url === addressOf(exceptKept);
+      if (!isSpared) await kept.delete(request);
     }
   },
 };
