@@ -17,5 +17,5 @@ export async function previewResults(services, content, { order = null, ...answe
 
 export async function importResults(services, content, answers = {}) {
   const preview = await previewResults(services, content, answers);
-  return { ...preview, report: await mergeResults(services, preview.plan) };
+  return { ...preview, report: await mergeResults(services, preview.sheet, preview.plan) };
 }

@@ -4,22 +4,30 @@ import { matchOutcome, type Outcome, type Side } from '../results';
 import { vocabulary, wordKey } from './words';
 
 const resultWord = vocabulary({
-  win: 'win, w, won, wins, victory, sieg, s, gewonnen, g',
-  loss: 'loss, l, lost, lose, loose, defeat, niederlage, n, verloren, v',
-  draw: 'draw, d, drawn, drew, tie, tied, t, unentschieden, u, remis',
+  win: 'win, w, won, wins, victory, sieg, s, gewonnen, g, ✅, ✔, ✓',
+  loss: 'loss, l, lost, lose, loose, defeat, niederlage, n, verloren, v, ❌, ✘, ✗',
+  draw: 'draw, d, drawn, drew, tie, tied, t, id, intentional draw, unentschieden, u, remis',
   bye: 'bye, freilos, bye freilos',
 });
 
 /** Up to four games each way: more is a life total, not a score. */
 const SCORE = /^([^\d]*)([0-4]) ?[-–:] ?([0-4])(?: ?[-–:] ?([0-4]))?([^\d]*)$/;
 
+/** "Win (time)", "Loss - conceded", or with the life totals: "W 12-0". */
+const WORD_AND_REMARK = /^(\p{L}+)(?: ?\((.+)\)|(?: [-–]|,) (.+)| \d+ ?[-–:] ?\d+)$/u;
+
+function readWord(cell: string): Outcome[] | 'bye' | null {
+  const [, first = '', ...remarks] = WORD_AND_REMARK.exec(cell) ?? [];
+  const isRemark = !remarks.some((remark) => remark && resultWord(remark));
+  const word = resultWord(cell) ?? (isRemark ? resultWord(first) : undefined);
+  if (!word) return null;
+  return word === 'bye' ? word : [word];
+}
+
 /** The outcomes of a match's games. A score does not give their order, so the winner takes the last. */
 export function readResult(cell: string): Outcome[] | 'bye' | null {
-  const word = resultWord(cell);
-  if (word) return word === 'bye' ? word : [word];
-
   const score = SCORE.exec(cell.trim());
-  if (!score) return null;
+  if (!score) return readWord(cell.trim());
   const [wins = 0, losses = 0, draws = 0] = score.slice(2, 5).map((count) => Number(count ?? 0));
   const overall = matchOutcome({ wins, losses, draws }) ?? 'draw';
   const beside = `${score[1]}${score[5]}`;
@@ -38,9 +46,11 @@ export interface Round {
   playoff: boolean;
 }
 
-const STAGES = ['top16', 'top8', 'top4', 'final'] as const;
+const STAGES = ['top64', 'top32', 'top16', 'top8', 'top4', 'final'] as const;
 
 const stage = vocabulary({
+  top64: 'top 64, t64',
+  top32: 'top 32, t32',
   top16: 'top 16, t16, achtelfinale',
   top8: 'top 8, t8, qf, quarters, quarterfinal, quarterfinals, vf, viertelfinale',
   top4: 'top 4, t4, sf, semi, semis, semifinal, semifinals, hf, halbfinale',
@@ -72,6 +82,12 @@ const answer = vocabulary({ yes: YES, no: NO });
 export function readYesNo(cell: string): boolean | null {
   const given = answer(cell);
   return given ? given === 'yes' : null;
+}
+
+/** For a column that asks "Won?". */
+export function readWon(cell: string): Outcome[] | 'bye' | null {
+  const won = readYesNo(cell);
+  return won === null ? readResult(cell) : [won ? 'win' : 'loss'];
 }
 
 export const readFirstPlayer = vocabulary<Side>({

@@ -36,6 +36,10 @@ const GERMAN_MONTHS: Record<string, string> = {
 const WITH_ZONE = /^\d{4}-\d\d-\d\d[T ][\d:.]+(Z|[+-]\d\d(:?\d\d)?)$/;
 const TIME_AT_END =
   /(?:T|\s|\s(?:at|um)\s)(\d\d?:[\d:.]+(?:\s*(?:[ap]\.?m\.?|uhr))?|\d\d?\s*(?:[ap]\.?m\.?|uhr)|noon|midnight)$/i;
+/** Google Forms ends its timestamps with the zone of the form's owner. */
+const FORM_ZONE = / GMT[+-][\d:]+$/;
+/** A date cell that lost its format shows the days since 30 December 1899. These are 2009 to 2064. */
+const SERIAL = /^[45]\d{4}$/;
 const WEEKDAY = /^(mo|tu|we|th|fr|sa|su|di|mi|do|so)[a-z]* /;
 
 function firstFit(text: string, patterns: string[], reference: Date): Date | null {
@@ -64,14 +68,22 @@ export function readTime(text: string, date: number): number | null {
     .replace(/([ap])\.?m\.?/, '$1m')
     .replace('noon', '12:00')
     .replace('midnight', '0:00')
+    .replace(/^(\d\d?)\.(\d\d)$/, '$1:$2')
     .replace(/^\d\d?$/, '$&:00');
   return firstFit(clock, CLOCKS, new Date(date))?.getTime() ?? null;
 }
 
+export function isTime(cell: string): boolean {
+  return readTime(cell, CENTURY.getTime()) !== null;
+}
+
 /** A date with or without a time, which is local unless it names its zone. */
 export function readDate(cell: string, order: DateOrder): Moment | null {
-  const text = cell.trim();
+  const text = cell.trim().replace(FORM_ZONE, '');
   if (text.length > LONGEST_DATE || !/\d/.test(text)) return null;
+  if (SERIAL.test(text)) {
+    return { day: dayOf(new Date(1899, 11, 30 + Number(text)).getTime()), at: null };
+  }
 
   const time = TIME_AT_END.exec(text);
   const isZoned = WITH_ZONE.test(text);
@@ -84,8 +96,9 @@ export function readDate(cell: string, order: DateOrder): Moment | null {
   return at === null || Number.isNaN(at) ? null : { day: dayOf(at), at };
 }
 
+/** Whether a cell under any header can be taken for a date, which a bare number cannot. */
 export function isDate(cell: string): boolean {
-  return DATE_ORDERS.some((order) => readDate(cell, order) !== null);
+  return !SERIAL.test(cell.trim()) && DATE_ORDERS.some((order) => readDate(cell, order) !== null);
 }
 
 export interface OrderFinding {

@@ -9,6 +9,7 @@ const abbreviated = vocabulary({
   'silver-age': 'sa, sage, silver',
   draft: 'booster draft',
   sealed: 'sealed deck',
+  commoner: 'comm',
   casual: 'friendly, kitchen table',
 });
 
@@ -19,6 +20,11 @@ export function findFormat(formats: Format[], name: string): Format | undefined 
     formats.find((format) => format.id === abbreviated(name)) ??
     formats.find((format) => key !== '' && wordKey(format.name) === key)
   );
+}
+
+/** For what a player typed, where "Draft (Heavy Hitters)" is a Draft. */
+export function findTypedFormat(formats: Format[], name: string): Format | undefined {
+  return findFormat(formats, name) ?? findFormat(formats, name.replace(/\(.*\)$/, ''));
 }
 
 /** The one format that an event's name mentions, as in "Friday Armory (Blitz)". */

@@ -1,7 +1,7 @@
 import { lifeIn, searchHeroes, type Hero } from '../hero';
 import { nameKey } from '../names';
 import { fingerprint } from './fingerprint';
-import type { Sheet } from './sheet';
+import { isTyped, type Sheet } from './sheet';
 import { remembering, wordKey } from './words';
 
 /** A hero on the device, a new custom hero of that name, or the unknown hero. */
@@ -20,8 +20,7 @@ export interface HeroName {
 }
 
 interface HeroResolver {
-  /** `isGuessed` when neither the file nor the player has named the format. */
-  resolve(text: string | null, formatId: string, isGuessed: boolean): Hero | null;
+  resolve(text: string | null, formatId: string): Hero | null;
   names(): HeroName[];
   created(): Hero[];
 }
@@ -44,7 +43,7 @@ export function heroResolver(
   answers: Record<string, HeroAnswer>,
 ): HeroResolver {
   // Apps write full names, so one that is not known here is a hero that is missing, not a typo.
-  const isTyped = source === 'sheet' || source === 'gem';
+  const typed = isTyped(source);
   const byId = new Map(heroes.map((hero) => [hero.id, hero]));
   const byName = new Map(heroes.map((hero) => [nameKey(hero.name), hero]));
   const byLetters = new Map(heroes.map((hero) => [wordKey(hero.name), hero]));
@@ -53,8 +52,8 @@ export function heroResolver(
 
   const lookUp = remembering((text) => {
     const letters = wordKey(text);
-    const exact = byName.get(nameKey(text)) ?? (isTyped ? byLetters.get(letters) : undefined);
-    const found = isTyped ? searchHeroes(heroes, text) : [];
+    const exact = byName.get(nameKey(text)) ?? (typed ? byLetters.get(letters) : undefined);
+    const found = typed ? searchHeroes(heroes, text) : [];
     // "Dori" is Dorinthea, whoever else may have those letters further on in their name.
     const leading = found.filter((hero) => wordKey(hero.name).startsWith(letters));
     return { exact, found: leading.length > 0 ? leading : found, spelling: nameKey(text) ?? '' };
@@ -69,15 +68,15 @@ export function heroResolver(
     return hero;
   }
 
-  function resolve(text: string | null, formatId: string, isGuessed: boolean): Hero | null {
+  function resolve(text: string | null, formatId: string): Hero | null {
     if (text === null) return null;
     const { exact, found, spelling } = lookUp(text);
-    const candidates = narrowByAge(exact, exact && isGuessed ? [] : found, formatId);
+    const candidates = narrowByAge(exact, found, formatId);
     const only = candidates.length === 1 ? candidates[0] : undefined;
     if (only && only === exact) return only;
 
     const key = JSON.stringify([spelling, candidates.map((hero) => hero.id)]);
-    const suggested = only ? { heroId: only.id } : isTyped ? null : 'new';
+    const suggested = only ? { heroId: only.id } : typed ? null : 'new';
     const answer = answers[key] ?? suggested;
     const name = names.get(key) ?? { key, text, formatId, candidates, answer, uses: 0 };
     name.uses++;

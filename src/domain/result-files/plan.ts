@@ -6,10 +6,10 @@ import type { Hero } from '../hero';
 import { nameKey } from '../names';
 import { tally, type Tally } from '../results';
 import { eventKey, type FileMatch } from './file-matches';
-import { findFormat, formatInTitle } from './find-format';
+import { findFormat, findTypedFormat, formatInTitle } from './find-format';
 import { fingerprint } from './fingerprint';
 import { heroResolver, type HeroAnswer, type HeroName } from './hero-names';
-import type { Sheet } from './sheet';
+import { isTyped, type Sheet } from './sheet';
 import { remembering } from './words';
 
 /** What is on the device, as far as an import has to know it. */
@@ -91,7 +91,7 @@ export function planImport(
 
   const titleFormat = remembering((title) => formatInTitle(device.formats, title)?.id);
   const namedFormat = remembering((name) => {
-    const known = findFormat(device.formats, name);
+    const known = (isTyped(source) ? findTypedFormat : findFormat)(device.formats, name);
     if (known) return known.id;
     const id = `format-${fingerprint(nameKey(name) ?? '')}`;
     const isNew = !newFormats.has(id) && device.formats.every((format) => format.id !== id);
@@ -118,9 +118,8 @@ export function planImport(
     const stated = statedFormat(match);
     if (!stated) withoutFormat++;
     const formatId = stated ?? answers.formatId ?? DEFAULT_FORMAT_ID;
-    const isGuessed = !stated && !answers.formatId;
-    const mine = heroes.resolve(match.myHero, formatId, isGuessed);
-    const theirs = heroes.resolve(match.oppHero, formatId, isGuessed);
+    const mine = heroes.resolve(match.myHero, formatId);
+    const theirs = heroes.resolve(match.oppHero, formatId);
     const at = new Date(match.startedAt).toISOString();
 
     records.matches.push({

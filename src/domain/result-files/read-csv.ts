@@ -24,8 +24,8 @@ function holdsDate(cells: string[]): boolean {
 }
 
 /**
- * The one that makes the most rows as wide as a row of the table. Papa's own guess counts the
- * lines of a title as well, and is misled by the commas in heroes' names.
+ * The one that makes the most rows as wide as a row of the table, and leaves the fewest quotes in
+ * them. Papa's own guess counts the lines of a title as well, and is misled by commas in names.
  */
 function findDelimiter(text: string): string {
   const start = text.slice(0, PREVIEW.characters);
@@ -34,9 +34,10 @@ function findDelimiter(text: string): string {
     const rows = Papa.parse<string[]>(start, config).data;
     const model = rows[findHeader(rows)] ?? rows.findLast(holdsDate) ?? [];
     const alike = rows.filter((cells) => cells.length === model.length).length;
-    return { delimiter, known: knownHeaders(model), cells: alike * model.length };
+    const quotes = rows.flat().filter((cell) => cell.includes('"')).length;
+    return { delimiter, known: knownHeaders(model), cells: alike * model.length, quotes };
   });
-  const [best] = fits.sort((a, b) => b.known - a.known || b.cells - a.cells);
+  const [best] = fits.sort((a, b) => b.known - a.known || b.cells - a.cells || a.quotes - b.quotes);
   return best?.delimiter ?? ',';
 }
 
@@ -90,7 +91,7 @@ export function readCsv(text: string, heroes: Hero[]): Sheet {
     const isShifted = filledWidth(cells) > width;
     const isCutShort = isOwn && cells.length < filledWidth(header);
     if (isShifted || isCutShort) return { place, cells, problem: { kind: 'cellCount' } };
-    return { place, cells: cells.map(unguard) };
+    return { place, cells: cells.map((cell) => unguard(cell.trimStart())) };
   });
   return { source: isOwn ? 'own' : isGem ? 'gem' : 'sheet', headers, columns, rows };
 }

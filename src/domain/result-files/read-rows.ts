@@ -8,11 +8,14 @@ import {
   readFirstPlayer,
   readResult,
   readRound,
+  readWon,
   readYesNo,
   saysNothing,
   type Round,
 } from './cells';
+import { asksWhoWon } from './columns';
 import { readDate, readTime, type DateOrder, type Moment } from './dates';
+import { filledDown } from './fill-down';
 import { cellOf, isBlank, type Field, type RowProblem, type Sheet, type SheetRow } from './sheet';
 import { remembering } from './words';
 
@@ -63,9 +66,11 @@ function shortened(name: string): string {
   return storable(`${name.slice(0, MAX_LENGTH.name - tail - 1)}…${name.slice(-tail)}`);
 }
 
-function rowReader({ source, columns }: Sheet, order: DateOrder): (row: SheetRow) => ResultRow {
+function rowReader(sheet: Sheet, order: DateOrder): (row: SheetRow) => ResultRow {
+  const { source, headers, columns } = sheet;
   const date = remembering((text) => readDate(text, order));
   const result = remembering(readResult);
+  const outcome = asksWhoWon(headers, columns.result) ? remembering(readWon) : result;
   const round = remembering(readRound);
   const firstPlayer = remembering(readFirstPlayer);
   const yesNo = remembering(readYesNo);
@@ -108,7 +113,7 @@ function rowReader({ source, columns }: Sheet, order: DateOrder): (row: SheetRow
     const facedNobody =
       !isExact && [opponent, cell('oppHero')].some((c) => result(c ?? '') === 'bye');
     const isUndecided = isExact && isBlank(cell('result'));
-    const outcomes = facedNobody ? 'bye' : isUndecided ? null : required('result', result);
+    const outcomes = facedNobody ? 'bye' : isUndecided ? null : required('result', outcome);
     const bye = outcomes === 'bye';
 
     const number = readCount(cell('game'));
@@ -160,7 +165,7 @@ export function readRows(
   const once = repeatGuard();
   const rows: ResultRow[] = [];
   const unreadable: UnreadableRow[] = [];
-  for (const row of sheet.rows) {
+  for (const row of sheet.source === 'sheet' ? filledDown(sheet) : sheet.rows) {
     try {
       rows.push(once(read(row)));
     } catch (error) {

@@ -47,6 +47,11 @@ export type RowProblem =
   | { kind: 'unreadable'; field: Field; text: string }
   | { kind: 'tooLong'; field: Field; max: number };
 
+/** Whether names and columns are a person's, and not as an app wrote them. */
+export function isTyped(source: Sheet['source']): boolean {
+  return source === 'sheet' || source === 'gem';
+}
+
 export function cellOf(row: SheetRow, column: number | undefined): string {
   return column === undefined ? '' : (row.cells[column] ?? '');
 }

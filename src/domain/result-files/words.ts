@@ -5,12 +5,17 @@ export function wordKey(text: string): string {
   return fold(text).replace(/\s/g, '');
 }
 
+/** The keys of comma-separated spellings. */
+export function wordKeys(spellings: string): string[] {
+  return spellings.split(',').map(wordKey);
+}
+
 /** A reader for cells that hold one of these comma-separated spellings. */
 export function vocabulary<Meaning extends string>(
   spellings: Record<Meaning, string>,
 ): (text: string) => Meaning | undefined {
   const entries = Object.entries<string>(spellings).flatMap(([meaning, words]) =>
-    words.split(',').map((word) => [wordKey(word), meaning as Meaning] as const),
+    wordKeys(words).map((key) => [key, meaning as Meaning] as const),
   );
   const meanings = new Map(entries);
   return (text) => meanings.get(wordKey(text));

@@ -96,6 +96,10 @@ describe('files as people save them', () => {
     ['mixed line ends', clean.replace('\n', '\r\n').replace(/g\n/, 'g\r')],
     ['commas', join(quoted, ',')],
     ['a space after each comma', join(quoted, ', ')],
+    [
+      'a space only before cells without quotes',
+      join(quoted, ',').replace(/,"(\p{L}+)"/gu, ', $1'),
+    ],
     ['a title and empty rows', `sep=;\nSaison, Teil 2\n\n;;;;\n${clean}\n  \n;;;;\n`],
     ['capitals and stray spaces', join(ROWS, ' ; ').toUpperCase()],
     ['separate accents', clean.normalize('NFD')],
@@ -125,6 +129,59 @@ describe('files as people save them', () => {
     const { sheet } = await previewResults(services, text);
     expect(sheet.columns).toEqual({ date: 0, myHero: 1, oppHero: 2, result: 3 });
     expect(sheet.rows).toHaveLength(1);
+  });
+});
+
+describe('sheets as players keep them', () => {
+  const outcomes = ({ plan }) => plan.records.games.map((game) => game.outcome);
+
+  test.each([
+    ['Day,Date,Result\nSat,2026-10-03,W', { date: 1, result: 2 }],
+    ['Timestamp,Date,Result\n2026-10-04 9:00,2026-10-03,W', { date: 1, result: 2 }],
+    ['Date,Deck,Hero,Result\n2026-10-03,Turbo,Kano,W', { date: 0, myHero: 2, result: 3 }],
+    ['Date,Time,Result\n2026-10-03,35 min,W', { date: 0, result: 2 }],
+    ['Date,Time,Result\n2026-10-03,18.30,W', { date: 0, time: 1, result: 2 }],
+    ['Date,Rated,Verdict\n2026-10-03,N,Sieg', { date: 0, result: 2 }],
+  ])('the columns of %j', async (text, columns) => {
+    const { sheet, unreadable } = await previewResults(services, text);
+    expect([sheet.columns, unreadable]).toEqual([columns, []]);
+  });
+
+  test.each([
+    ['Win?', 'Yes', 'No'],
+    ['Won', 'TRUE', 'FALSE'],
+    ['Gewonnen', '1', '0'],
+  ])('"%s" is answered with %s and %s', async (header, yes, no) => {
+    const text = `Date,${header}\n2026-10-03,${yes}\n2026-10-03,${no}`;
+    expect(outcomes(await previewResults(services, text))).toEqual(['win', 'loss']);
+  });
+
+  test.each(['Date,Win,Draw\n2026-10-03,0,1', 'Date,Result\n2026-10-03,1'])(
+    'the number in %j is not taken for an answer',
+    async (text) => {
+      const { unreadable } = await previewResults(services, text);
+      expect(unreadable).toMatchObject([{ problem: { kind: 'unreadable', field: 'result' } }]);
+    },
+  );
+
+  test('what is written once for a day holds for its matches, but not for a total', async () => {
+    const text = `Date,Event,Hero,Opponent,Result
+      2026-10-03,Armory,Dash I/O,Mira,W
+      ,,,Jon,L
+      ,,,,1-1
+      ,Cup,,Pia,W`;
+    const { plan, unreadable } = await previewResults(services, text);
+    const [{ id: eventId }] = plan.records.events;
+    expect(plan.records.matches).toMatchObject([
+      { oppName: 'Mira', myHeroId: 'dash-io', eventId },
+      { oppName: 'Jon', myHeroId: 'dash-io', eventId },
+    ]);
+    expect(unreadable.map(({ place }) => place)).toEqual([4, 5]);
+  });
+
+  test('a remark after a format makes no new one', async () => {
+    const { plan } = await previewResults(services, 'Date,Format,W/L\n2026-10-03,Draft (HVY),W');
+    expect(plan.records).toMatchObject({ formats: [], matches: [{ formatId: 'draft' }] });
   });
 });
 
@@ -256,7 +313,7 @@ describe('hero names', () => {
     ['Katsu', 'Blitz', 'katsu'],
     ['Katsu', 'CC', 'katsu-the-wanderer'],
     ['Katsu', 'Cube', 'katsu'],
-    ['Katsu', '', 'katsu'],
+    ['Katsu', '', 'katsu-the-wanderer'],
     ['Ira, Crimson Haze', 'CC', 'ira-crimson-haze'],
     ['?', 'CC', null],
   ])('%s in "%s" is %s', async (name, format, heroId) => {

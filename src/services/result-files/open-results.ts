@@ -1,5 +1,6 @@
 import { listEvents } from '@/db/events';
 import { listMatchKeys } from '@/db/result-files/match-keys';
+import { readSavedColumns } from '@/db/result-files/saved-columns';
 import type { OnDevice } from '@/domain/result-files/plan';
 import { checkFile, readFile } from '@/domain/result-files/read-file';
 import type { Sheet } from '@/domain/result-files/sheet';
@@ -20,5 +21,6 @@ export async function openResults(
   const { heroes, formats } = live.getState();
   const sheet = readFile(await file.read(0, file.size), heroes);
   const [events, matches] = await Promise.all([listEvents(db), listMatchKeys(db)]);
-  return { sheet, device: { heroes, formats, events, matches } };
+  const columns = (await readSavedColumns(db, sheet)) ?? sheet.columns;
+  return { sheet: { ...sheet, columns }, device: { heroes, formats, events, matches } };
 }

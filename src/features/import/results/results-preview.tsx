@@ -6,6 +6,7 @@ import type { ImportReport } from '@/domain/backup/report';
 import type { DateOrder } from '@/domain/result-files/dates';
 import { interpret } from '@/domain/result-files/interpret';
 import { DEFAULT_FORMAT_ID, NO_ANSWERS, planImport } from '@/domain/result-files/plan';
+import { isTyped } from '@/domain/result-files/sheet';
 import { mergeResults } from '@/services/result-files/merge-results';
 import type { OpenedResults } from '@/services/result-files/open-results';
 import { useServices } from '@/services/services';
@@ -46,7 +47,7 @@ export function ResultsPreview({ sheet: guessed, device }: OpenedResults): React
   async function merge(): Promise<void> {
     onProgress(0);
     try {
-      setEnding(await mergeResults(services, plan, onProgress));
+      setEnding(await mergeResults(services, sheet, plan, onProgress));
     } catch (error) {
       console.warn(error);
       setEnding('failed');
@@ -99,7 +100,7 @@ export function ResultsPreview({ sheet: guessed, device }: OpenedResults): React
       />
       {leftOut}
       {order && <FirstMatches records={plan.records} device={device} />}
-      {(source === 'sheet' || source === 'gem') && (
+      {isTyped(source) && (
         <ColumnMapping sheet={sheet} onChange={(columns) => setSheet({ ...sheet, columns })} />
       )}
     </ImportFrame>
