@@ -11,7 +11,7 @@ import {
   type Overview,
   type Pace,
 } from '@/domain/stats';
-import { spansCovering, trendUnit, type Trend } from '@/domain/trend';
+import { spansCovering, trendUnit, type Span } from '@/domain/trend';
 import { hasGames, matching, tallyFor } from './filter';
 import type { Db, Schema } from './schema';
 
@@ -22,9 +22,12 @@ function count(condition: string): RawBuilder<number> {
 }
 
 /** The games that the filter counts, as `wins`, `losses` and `draws`. */
-function gameSums({ firstPlayer }: MatchFilter): AliasedRawBuilder<number, keyof Tally>[] {
+function gameSums(
+  { firstPlayer }: MatchFilter,
+  of = 'true',
+): AliasedRawBuilder<number, keyof Tally>[] {
   const sum = (suffix: string): RawBuilder<number> =>
-    sql`ifnull(sum(${sql.ref(`${tallyFor(firstPlayer)}${suffix}`)}), 0)`;
+    sql`ifnull(sum(${sql.ref(`${tallyFor(firstPlayer)}${suffix}`)}) filter (where ${sql.raw(of)}), 0)`;
   return [sum('Won').as('wins'), sum('Lost').as('losses'), sum('Drawn').as('draws')];
 }
 
@@ -47,30 +50,38 @@ function playedGames(db: Db, filter: MatchFilter): Query<'matches' | 'games'> {
   return firstPlayer ? games.where('firstPlayer', '=', firstPlayer) : games;
 }
 
-async function readTrend(db: Db, filter: MatchFilter, first: number, last: number): Promise<Trend> {
-  const unit = trendUnit(first, last);
-  const spans = spansCovering(unit, first, last);
-  // One sum over a stretch of the index for each span, which spares sorting every match.
-  const sums = playedMatches(db, filter)
-    .select(gameSums(filter))
-    .where(sql<boolean>`startedAt >= span.value ->> 'start' and startedAt < span.value ->> 'end'`);
-  const { rows } = await sql<{ games: string }>`
-    select (select json_object('wins', wins, 'losses', losses, 'draws', draws) from ${sums}) as games
-    from json_each(${JSON.stringify(spans)}) as span order by span.key`.execute(db);
+interface SpanSums extends Tally {
+  matchesWon: number;
+  matchesLost: number;
+  matchesDrawn: number;
+  byes: number;
+}
 
-  const tallies = rows.map((row) => JSON.parse(row.games) as Tally);
-  const points = spans.map((span, index) => ({ ...span, ...(tallies[index] ?? NO_GAMES) }));
-  return { unit, points: points.filter((point) => played(point) > 0) };
+/** One sum over a stretch of an index for each span: a single pass, and nothing is sorted. */
+async function readSpans(db: Db, filter: MatchFilter, spans: Span[]): Promise<SpanSums[]> {
+  const sums = db
+    .selectFrom('matches')
+    .where(matching(filter))
+    .where(sql<boolean>`startedAt >= span.value ->> 'start' and startedAt < span.value ->> 'end'`)
+    .select(gameSums(filter, 'not bye'))
+    .select([
+      count('not bye and gamesWon > gamesLost').as('matchesWon'),
+      count('not bye and gamesWon < gamesLost').as('matchesLost'),
+      count('not bye and gamesWon = gamesLost and gamesWon + gamesDrawn > 0').as('matchesDrawn'),
+      count('bye').as('byes'),
+    ]);
+  const columns = ['wins', 'losses', 'draws', 'matchesWon', 'matchesLost', 'matchesDrawn', 'byes'];
+  const object = sql.raw(`json_object(${columns.map((name) => `'${name}', ${name}`)})`);
+  const { rows } = await sql<{ sums: string }>`
+    select (select ${object} from ${sums}) as sums
+    from json_each(${JSON.stringify(spans)}) as span order by span.key`.execute(db);
+  return rows.map((row) => JSON.parse(row.sums) as SpanSums);
 }
 
 /** Null when the filter counts no finished game. The first paint waits for each statement. */
 export async function readOverview(db: Db, filter: MatchFilter): Promise<Overview | null> {
-  const byeCount = db
-    .selectFrom('matches')
-    .select(({ fn }) => fn.countAll<number>().as('count'))
-    .where(matching(filter))
-    .where(sql<boolean>`bye`);
-
+  const edge = (order: 'asc' | 'desc'): RawBuilder<number> =>
+    sql`${playedMatches(db, filter).select('startedAt').orderBy('startedAt', order).limit(1)}`;
   const lastGames = playedGames(db, filter)
     .select('outcome')
     .orderBy('matches.startedAt', 'desc')
@@ -78,27 +89,38 @@ export async function readOverview(db: Db, filter: MatchFilter): Promise<Overvie
     .orderBy('number', 'desc')
     .limit(FORM_GAMES);
 
-  const { first, last, won, lost, total, byes, form, ...games } = await playedMatches(db, filter)
-    .select(gameSums(filter))
-    .select(({ fn }) => [
-      fn.countAll<number>().as('total'),
-      count('gamesWon > gamesLost').as('won'),
-      count('gamesWon < gamesLost').as('lost'),
-      fn.min('startedAt').as('first'),
-      fn.max('startedAt').as('last'),
-      sql<number>`${byeCount}`.as('byes'),
+  const { first, last, form } = await db
+    .selectNoFrom([
+      edge('asc').as('first'),
+      edge('desc').as('last'),
       sql<string>`(select json_group_array(outcome) from ${lastGames})`.as('form'),
     ])
     .executeTakeFirstOrThrow();
-  if (total === 0) return null;
+  if (first === null) return null;
 
+  const unit = trendUnit(first, last);
+  const spans = spansCovering(unit, first, last);
+  // Byes can lie before the first game and after the last.
+  const before = { start: Number.MIN_SAFE_INTEGER, end: spans[0]?.start ?? first };
+  const after = { start: spans.at(-1)?.end ?? last, end: Number.MAX_SAFE_INTEGER };
+  const sums = await readSpans(db, filter, [...spans, before, after]);
+  const total = (column: keyof SpanSums): number => sums.reduce((sum, row) => sum + row[column], 0);
+
+  const points = spans.map((span, index) => {
+    const { wins, losses, draws } = sums[index] ?? NO_GAMES;
+    return { ...span, wins, losses, draws };
+  });
   return {
     filter,
-    games,
-    matches: { wins: won, losses: lost, draws: total - won - lost },
-    byes,
+    games: { wins: total('wins'), losses: total('losses'), draws: total('draws') },
+    matches: {
+      wins: total('matchesWon'),
+      losses: total('matchesLost'),
+      draws: total('matchesDrawn'),
+    },
+    byes: total('byes'),
     form: JSON.parse(form) as Outcome[],
-    trend: await readTrend(db, filter, first, last),
+    trend: { unit, points: points.filter((point) => played(point) > 0) },
   };
 }
 
