@@ -7,9 +7,9 @@ import type { Schema, TallyName } from './schema';
 
 type Matches = ExpressionBuilder<Schema, 'matches'>;
 
-/** LIKE ignores case for ASCII only. A GLOB that lists both cases of each letter does for all. */
+/** A GLOB that lists both cases of each letter. */
 function caselessGlob(text: string): string {
-  const letters = [...text.normalize('NFC')].map((letter) => {
+  const letters = [...text].map((letter) => {
     const cases = new Set([letter, letter.toLowerCase(), letter.toUpperCase()]);
     const single = [...cases].filter((form) => [...form].length === 1);
     return single.length > 1 || '*?['.includes(letter) ? `[${single.join('')}]` : letter;
@@ -17,9 +17,17 @@ function caselessGlob(text: string): string {
   return `*${letters.join('')}*`;
 }
 
+/** LIKE is quick, and ignores case for ASCII only. It leaves other letters to the slow GLOB. */
+function noteContains(text: string): Expression<SqlBool> {
+  const escaped = text.replace(/[%_\\]/g, '\\$&');
+  const pattern = escaped.replace(/[^\0-\x7f]/gu, '_');
+  const like = sql<SqlBool>`note <> '' and note like ${`%${pattern}%`} escape '\\'`;
+  return pattern === escaped ? like : sql`${like} and note glob ${caselessGlob(text)}`;
+}
+
 /** The plus keeps SQLite walking the matches in order of time, so that a page ends early. */
 function hasNote(search: string): Expression<SqlBool> {
-  const found = sql`note <> '' and note glob ${caselessGlob(search)}`;
+  const found = noteContains(search.normalize('NFC'));
   return sql`(
     +matches.rowid in (select rowid from matches where ${found})
     or +matches.id in (select matchId from games where ${found}))`;
