@@ -79,6 +79,11 @@ module.exports = defineConfig([
           importNames: ['Text', 'TextInput', 'Pressable', 'Alert', 'Modal'],
           message: 'Use the primitive in src/ui.',
         },
+        {
+          name: 'expo-router',
+          importNames: ['useLocalSearchParams'],
+          message: 'It decodes twice. Use useParams.',
+        },
       ],
       'no-restricted-syntax': [
         'error',

@@ -1,9 +1,8 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { startOfDay } from '@/domain/days';
 import type { MatchFilter } from '@/domain/filter';
-import { MAX_LENGTH } from '@/domain/limits';
 import { matcher } from '@/domain/text';
 import { useFormats } from '@/i18n/formats';
 import { useEvents } from '@/services/events';
@@ -13,10 +12,9 @@ import { ChoiceSheet, type Choice } from '@/ui/choice-field';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
 import { Row } from '@/ui/row';
-import { SearchField } from '@/ui/search-field';
 import { Sheet } from '@/ui/sheet';
-import { Stack } from '@/ui/stack';
 import { HeroSheet } from './hero-field';
+import { SearchArea } from './search-area';
 
 export interface FilterSheetProps {
   title: string;
@@ -50,11 +48,14 @@ export function OppHeroSheet({ title, onChange, onClose }: FilterSheetProps): Re
   );
 }
 
+function found<Named extends { name: string }>(all: Named[], query: string): Named[] {
+  const matches = matcher(query);
+  return query ? all.filter(({ name }) => matches(name)) : all;
+}
+
 export function OpponentSheet({ title, onChange, onClose }: FilterSheetProps): ReactNode {
   const { t } = useTranslation();
   const opponents = useOpponents();
-  const [query, setQuery] = useState('');
-  const matches = matcher(query);
 
   function choose(oppName: string): void {
     onClose();
@@ -63,37 +64,32 @@ export function OpponentSheet({ title, onChange, onClose }: FilterSheetProps): R
 
   return (
     <Sheet tall title={title} onClose={onClose}>
-      <Stack inset>
-        <SearchField
-          testID="filter-opponent-search"
-          label={t('filter.searchOpponents')}
-          maxLength={MAX_LENGTH.search}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </Stack>
-      {opponents && (
-        <List
-          items={query ? opponents.filter(({ name }) => matches(name)) : opponents}
-          dataKey={query}
-          keyOf={({ name }) => name}
-          empty={
-            <EmptyState
-              icon={SearchX}
-              title={t('filter.noOpponent')}
-              message={t('filter.noOpponentHint')}
+      <SearchArea testID="filter-opponent-search" label={t('filter.searchOpponents')}>
+        {(query) =>
+          opponents && (
+            <List
+              items={found(opponents, query)}
+              dataKey={query}
+              keyOf={({ name }) => name}
+              empty={
+                <EmptyState
+                  icon={SearchX}
+                  title={t('filter.noOpponent')}
+                  message={t('filter.noOpponentHint')}
+                />
+              }
+              render={({ name, matches: count }) => (
+                <Row
+                  testID={`opponent-option-${name}`}
+                  title={name}
+                  detail={t('terms.matches', { count })}
+                  onPress={() => choose(name)}
+                />
+              )}
             />
-          }
-          render={({ name, matches: count }) => (
-            <Row
-              testID={`opponent-option-${name}`}
-              title={name}
-              detail={t('terms.matches', { count })}
-              onPress={() => choose(name)}
-            />
-          )}
-        />
-      )}
+          )
+        }
+      </SearchArea>
     </Sheet>
   );
 }

@@ -8,6 +8,7 @@ import { silenceAlarm } from '@/services/timer/alarm';
 import { ConfirmHost } from '@/ui/confirm';
 import { GestureRoot } from '@/ui/gesture-root';
 import { OverlayHost } from '@/ui/overlay';
+import { TapCover } from '@/ui/tap-cover';
 import { useColors, useScheme } from '@/ui/theme';
 import { Toaster } from '@/ui/toaster';
 import { AlarmBar } from './alarm-bar';
@@ -55,6 +56,7 @@ export function Navigator(): ReactNode {
             <ChosenLanguage />
             <AlarmBar />
           </WhenOpen>
+          <TapCover />
         </TouchWatcher>
         <Toaster />
       </GestureRoot>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ClassMark } from '@/components/hero-mark';
 import { ranked } from '@/domain/stats';
+import { useFormats, type Formats } from '@/i18n/formats';
 import { Button } from '@/ui/button';
 import { ChoiceSheet } from '@/ui/choice-field';
 import { Section } from '@/ui/section';
@@ -18,9 +19,8 @@ type Order = (typeof ORDERS)[number];
 
 const FIRST_ROWS = 5;
 
-function inOrder(groups: Group[], order: Order, language: string): Group[] {
+function inOrder(groups: Group[], order: Order, { compare }: Formats): Group[] {
   if (order !== 'name') return ranked(groups, order);
-  const { compare } = new Intl.Collator(language);
   return [...groups].sort((a, b) => compare(a.title, b.title));
 }
 
@@ -34,7 +34,8 @@ interface Props {
 }
 
 export function Breakdown({ by, groups, hint, versus, drillDown }: Props): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const formats = useFormats();
   const [order, setOrder] = useState<Order>('games');
   const [isChoosing, setIsChoosing] = useState(false);
   if (groups.length === 0) return null;
@@ -57,7 +58,7 @@ export function Breakdown({ by, groups, hint, versus, drillDown }: Props): React
       <Section title={title} aside={sortButton}>
         {hint ? <Hint text={hint} /> : null}
         <FirstRows
-          rows={versus ? groups : inOrder(groups, order, i18n.language)}
+          rows={versus ? groups : inOrder(groups, order, formats)}
           first={FIRST_ROWS}
           render={(group) => (
             <RateRow

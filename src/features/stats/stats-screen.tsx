@@ -26,7 +26,7 @@ export function StatsScreen(): ReactNode {
   return (
     <Screen tab title={t('tabs.stats')} testID="stats">
       <Stack gap="m">
-        <FilterBar />
+        {(overview !== null || isFiltered(filter)) && <FilterBar />}
         {overview && <Scoreboard overview={overview} drillDown={drillDown} />}
       </Stack>
       {overview === null && <NoGames />}
