@@ -2,8 +2,19 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import type { Db } from '@/db/schema';
 import { readSnapshot } from '@/db/snapshot';
 import { saveTimer } from '@/db/timers';
+import type { TableKind } from '@/domain/table';
+import type { Timer } from '@/domain/timer';
 import { runningTimer, type LiveState } from './live';
 import type { Services } from './services';
+
+type Timers = LiveState['timers'];
+
+/** A timer ticks on during a command, and may have rung. That stands, unless the command set it. */
+function tickedOn(before: Timers, stored: Timers, ticked: Timers): Timers {
+  const latest = (kind: TableKind): Timer | null =>
+    replaceEqualDeep(before[kind], stored[kind]) === before[kind] ? ticked[kind] : stored[kind];
+  return { match: latest('match'), quick: latest('quick') };
+}
 
 /**
  * Runs `work` in one transaction, and shows its effect only after the commit. `work` must use the
@@ -21,10 +32,13 @@ export async function write<Result>(
       if (running) await saveTimer(transaction, running.kind, running.timer);
 
       const value = await work(transaction, state);
-      return { value, snapshot: await readSnapshot(transaction) };
+      return { value, before: state.timers, snapshot: await readSnapshot(transaction) };
     });
     // Still holding the connection, so that the next command starts from this state.
-    live.setState((state) => replaceEqualDeep(state, { ...state, ...done.snapshot }));
+    live.setState((state) => {
+      const timers = tickedOn(done.before, done.snapshot.timers, state.timers);
+      return replaceEqualDeep(state, { ...state, ...done.snapshot, timers });
+    });
     return done.value;
   });
 

@@ -23,7 +23,9 @@ function changeTimer(services: Services, kind: TableKind, change: Change): Promi
   return write(services, async (db, state) => {
     if (!state.tables[kind]) return;
     const full = fullRound(state, kind === 'match' ? state.match?.formatId : undefined);
-    const timer = change(state.timers[kind] ?? full, tappedAt, full);
+    const current = state.timers[kind] ?? full;
+    // Ticks have spent the time in the queue already, and it must not be spent twice.
+    const timer = change(current, Math.max(tappedAt, current.startedAt ?? tappedAt), full);
 
     const other = runningTimer(state);
     if (timer && timer.startedAt !== null && other && other.kind !== kind) {

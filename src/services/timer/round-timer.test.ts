@@ -5,6 +5,7 @@ import { gameKey, openTestServices, SETUP } from '@/testing/play';
 import { finishMatch, nextGame, startMatch } from '../match';
 import { openQuickGame } from '../quick-game';
 import { changeSettings } from '../settings';
+import { write } from '../write';
 import { extendTimer, pauseTimer, playUntimed, setTimer, startTimer } from './commands';
 
 const shown = (services, kind = 'match') =>
@@ -44,6 +45,34 @@ test('it rings once at time, for 15 seconds, and counts on', async () => {
   expect(phone.alerts.pending).toBeNull();
 });
 
+test('it rings on time, and once, while a long write holds the database', async () => {
+  const { phone, services } = await lastMinute();
+  let finish;
+  const writing = write(services, () => new Promise((resolve) => (finish = resolve)));
+  await phone.clock.advance(MINUTE_MS);
+  expect(phone.alarm.start).toHaveBeenCalledTimes(1);
+
+  finish();
+  await writing;
+  await phone.clock.advance(5000);
+  expect(phone.alarm.stop).not.toHaveBeenCalled();
+  expect(phone.alarm.start).toHaveBeenCalledTimes(1);
+  expect(phone.sqlite.dump().timers).toMatchObject([{ alarmFired: 1 }]);
+});
+
+test('an extension that waits for a long write loses no time', async () => {
+  const { phone, services } = await lastMinute();
+  let finish;
+  void write(services, () => new Promise((resolve) => (finish = resolve)));
+  const extending = extendTimer(services, 'match', MINUTE_MS);
+  await phone.clock.advance(10_000);
+
+  finish();
+  await extending;
+  await phone.clock.advance(1000);
+  expect(shown(services)).toBe('01:49');
+});
+
 test('30 seconds in the background are 30 seconds less', async () => {
   const { phone, services } = await lastMinute();
   await away(phone, 30_000);
@@ -77,6 +106,16 @@ test('a clock set back gives no time, and moves the notification with it', async
   await phone.clock.advance(8000);
   expect(shown(services)).toBe('00:30');
   expect(phone.alerts.pending.at).toBe(phone.clock.now() + 30_000);
+});
+
+test('time that was seen at launch stays spent after a kill and a clock set back', async () => {
+  const { phone } = await lastMinute();
+  phone.clock.jump(40_000);
+  const relaunched = fakeDevice(phone);
+  await openTestServices(relaunched);
+
+  relaunched.clock.jump(-60 * MINUTE_MS);
+  expect(shown(await openTestServices(fakeDevice(relaunched)))).toBe('00:20');
 });
 
 test('an extension stops the alarm and arms it again', async () => {

@@ -13,7 +13,8 @@ const STALE_MS = 15 * MINUTE_MS;
 export async function keepTime({ db, device, live }: Services): Promise<void> {
   const { clock, lifecycle } = device;
   let activeSince = clock.now();
-  let storedAt = clock.now();
+  // Counted on the timer, since the clock can be set.
+  let unstoredMs = 0;
   let cancelTick = (): void => undefined;
 
   function shouldRing(timer: Timer, now: number): boolean {
@@ -23,30 +24,38 @@ export async function keepTime({ db, device, live }: Services): Promise<void> {
     return !notified && -timer.remainingMs < STALE_MS;
   }
 
-  function tick(): Promise<void> {
+  /** Stores the timer as it stands once the connection is free: a command may change it meanwhile. */
+  function checkpoint(): Promise<void> {
     return db.connection().execute(async (connection) => {
-      const state = live.getState();
-      const running = runningTimer(state);
-      if (!running) return;
-
-      const now = clock.now();
-      const setBack = now < (running.timer.startedAt ?? now);
-      if (setBack) activeSince = Math.min(activeSince, now);
-
-      const seen = observe(running.timer, now);
-      const due = seen.remainingMs <= 0 && !seen.alarmFired;
-      const timer = { ...seen, alarmFired: seen.alarmFired || due };
-      live.setState({
-        timers: { ...state.timers, [running.kind]: timer },
-        ringing: due && shouldRing(timer, now) ? running.kind : state.ringing,
-      });
-
-      if (due || setBack || !lifecycle.isActive() || now - storedAt >= CHECKPOINT_MS) {
-        storedAt = now;
-        // On a full disk the clock must still run and ring. The stored timer has the same deadline.
-        await saveTimer(connection, running.kind, timer).catch(console.warn);
-      }
+      const running = runningTimer(live.getState());
+      if (running) await saveTimer(connection, running.kind, running.timer);
     });
+  }
+
+  /** Does not wait for the database, which a large import or export holds for seconds. */
+  async function tick(): Promise<void> {
+    const state = live.getState();
+    const running = runningTimer(state);
+    if (!running) return;
+
+    const now = clock.now();
+    const setBack = now < (running.timer.startedAt ?? now);
+    if (setBack) activeSince = Math.min(activeSince, now);
+
+    const seen = observe(running.timer, now);
+    const due = seen.remainingMs <= 0 && !seen.alarmFired;
+    const timer = { ...seen, alarmFired: seen.alarmFired || due };
+    live.setState({
+      timers: { ...state.timers, [running.kind]: timer },
+      ringing: due && shouldRing(timer, now) ? running.kind : state.ringing,
+    });
+
+    unstoredMs += running.timer.remainingMs - seen.remainingMs;
+    if (due || setBack || !lifecycle.isActive() || unstoredMs >= CHECKPOINT_MS) {
+      unstoredMs = 0;
+      // On a full disk the clock must still run and ring. The stored timer has the same deadline.
+      await checkpoint().catch(console.warn);
+    }
   }
 
   live.subscribe((state, previous) => {
