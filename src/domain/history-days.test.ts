@@ -6,7 +6,7 @@ import { historyItems } from './history-days';
 test('each match stands under the one heading of its local day, in the given order', async () => {
   await fc.assert(
     fc.property(anySummaries, (unordered) => {
-      const matches = unordered.toSorted((a, b) => b.startedAt - a.startedAt);
+      const matches = [...unordered].sort((a, b) => b.startedAt - a.startedAt);
       const items = historyItems(matches, true);
 
       expect(items.filter((item) => !item.day)).toEqual(matches);

@@ -10,15 +10,16 @@ const cover = () => screen.queryByTestId('tap-cover');
 const wait = (ms) => act(async () => jest.advanceTimersByTime(ms));
 
 async function renderKey(props = {}) {
-  const work = Promise.withResolvers();
-  const onPress = jest.fn(() => work.promise);
+  let finishWork;
+  const work = new Promise((resolve) => (finishWork = resolve));
+  const onPress = jest.fn(() => work);
   await render(
     <>
       <Touchable testID="key" onPress={onPress} {...props} />
       <TapCover />
     </>,
   );
-  return { onPress, finish: () => act(async () => work.resolve()) };
+  return { onPress, finish: () => act(async () => finishWork()) };
 }
 
 beforeEach(() => jest.useFakeTimers());
