@@ -10,8 +10,9 @@ test('a sheet takes the focus with no ring around it, and closes from outside', 
   await tap(page, 'open-menu');
   await expect(page.getByRole('dialog')).toBeVisible();
   await page.touchscreen.tap(300, 30);
+  await page.touchscreen.tap(300, 30);
   await expect(page.getByRole('dialog')).toBeHidden();
-  // The tap closed the sheet and went no further, to the panel below it.
+  // Neither half of the double tap reached the panel below the sheet.
   await expect(shown(page, 'bubble')).toBeHidden();
 
   // A page that nobody has touched yet shows its focus.
@@ -22,4 +23,19 @@ test('a sheet takes the focus with no ring around it, and closes from outside', 
   await page.keyboard.press('Tab');
   await expect(shown(page, 'close-sheet')).toBeFocused();
   await expect(shown(page, 'close-sheet')).toHaveCSS('outline-width', '2px');
+});
+
+test('a sheet under a question is hidden from screen readers until it is answered', async ({
+  page,
+}) => {
+  await page.goto('/');
+  await startMatch(page);
+  const close = page.getByRole('button', { name: 'Close' });
+
+  await tap(page, 'open-menu', 'discard-match');
+  await expect(shown(page, 'cancel')).toBeVisible();
+  await expect(close).toHaveCount(1);
+
+  await tap(page, 'cancel');
+  await expect(page.getByRole('dialog').getByTestId('discard-match')).toBeVisible();
 });

@@ -3,10 +3,11 @@
  * toasts on Android, and on iOS cannot be relied on to open while another one closes.
  */
 import { useEffect, useEffectEvent, useId, useLayoutEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { announce } from './announce';
 import type { OverlayProps } from './overlay-props';
+import { Touchable } from './touchable';
 import { useWindowColor } from './window-color';
 
 const useLayers = create<Record<string, ReactNode>>(() => ({}));
@@ -35,7 +36,15 @@ export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
 
 /** What lies around a sheet. */
 export function Backdrop({ onPress }: { onPress: () => void }): ReactNode {
-  return <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} onPress={onPress} />;
+  return (
+    <Touchable
+      testID="scrim"
+      aria-hidden
+      tabIndex={-1}
+      style={StyleSheet.absoluteFill}
+      onPress={onPress}
+    />
+  );
 }
 
 function Layer({ covered, children }: { covered: boolean; children: ReactNode }): ReactNode {

@@ -1,19 +1,39 @@
-import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { useEffect, useId, type MouseEvent, type ReactNode } from 'react';
+import { Modal, type GestureResponderEvent } from 'react-native';
+import { create } from 'zustand';
 import type { OverlayProps } from './overlay-props';
+import { coverTap } from './tap-cover';
+
+/** The open overlays, from the bottom up. */
+const useOpen = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 /** In a browser, Modal is a dialog that holds the focus and closes on Escape. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
+  const id = useId();
+  // Modal leaves a dialog that lies under another one open to screen readers.
+  const isCovered = useOpen(({ ids }) => ids.slice(0, -1).includes(id));
+
+  useEffect(() => {
+    useOpen.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () => useOpen.setState(({ ids }) => ({ ids: ids.filter((other) => other !== id) }));
+  }, [id]);
+
   return (
-    <Modal transparent aria-label={label} onRequestClose={onClose}>
+    <Modal transparent aria-label={label} aria-hidden={isCovered} onRequestClose={onClose}>
       {children}
     </Modal>
   );
 }
 
-/** Not a Pressable: the dialog would give that the focus, and outline the whole window. */
+const FILL = { position: 'absolute', inset: 0 } as const;
+
+/** Not a Touchable: the dialog would give that the focus, and outline the whole window. */
 export function Backdrop({ onPress }: { onPress: () => void }): ReactNode {
-  return <div aria-hidden style={{ position: 'absolute', inset: 0 }} onClick={onPress} />;
+  function press(click: MouseEvent): void {
+    coverTap(click as unknown as GestureResponderEvent);
+    onPress();
+  }
+  return <div aria-hidden data-testid="scrim" style={FILL} onClick={press} />;
 }
 
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
