@@ -1,7 +1,7 @@
 // Writes the web app to dist/, or to the folder given as the first argument.
 // BASE_PATH=/life builds it for https://example.org/life/.
 import { cpSync, globSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
-import { basename, join, posix } from 'node:path';
+import { join, posix } from 'node:path';
 
 import { runExpo } from './expo-cli';
 import { routes } from './routes';
@@ -24,12 +24,15 @@ function prefixPublicLinks(): void {
   );
 }
 
-/** The page's own script would ask for this one only after it has run; see src/start.web.ts. */
-function addRootScript(): void {
-  const [script] = globSync('_expo/static/js/web/web-root-*.js', { cwd: output });
-  if (!script) throw new Error('Expo wrote no chunk for src/web-root.tsx.');
-  const tag = `<script src="${basePath}/_expo/static/js/web/${basename(script)}" defer></script>`;
-  rewrite(page, (html) => html.replace('</body>', `${tag}$&`));
+/** Launch waits for SQLite, which can compile on its own thread while the app is being read. */
+function startSqliteEarly(): void {
+  const folder = '_expo/static/js/web';
+  const [file] = globSync('worker-*.js', { cwd: join(output, folder) });
+  if (!file) throw new Error('Expo wrote no script for the SQLite worker.');
+  const worker = `earlySqliteWorker = new Worker('${basePath}/${folder}/${file}');`;
+  // The message with which expo-sqlite has its worker load the WebAssembly. It opens no file.
+  const init = "earlySqliteWorker.postMessage({ type: 'init' });";
+  rewrite(page, (html) => html.replace('<title>', `<script>${worker}${init}</script>$&`));
 }
 
 /** Git and several static hosts skip any folder called node_modules, and SQLite is in there. */
@@ -51,7 +54,7 @@ function writeRoutePages(): void {
 runExpo(['export', '--platform', 'web', '--output-dir', output], { BASE_PATH: basePath });
 rmSync(join(output, 'metadata.json'));
 prefixPublicLinks();
-addRootScript();
+startSqliteEarly();
 renameLibraryAssets();
 writeRoutePages();
 // Without this file, GitHub Pages leaves out the folder _expo.

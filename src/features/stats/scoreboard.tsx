@@ -99,7 +99,7 @@ function RecordFigure(props: { sample: string; record: Tally; testID: string }):
   const styles = useStyles();
   return (
     <View style={styles.record}>
-      <View role="img" aria-label={text.spokenRecord(props.record)}>
+      <View accessible role="img" aria-label={text.spokenRecord(props.record)}>
         <Text variant="figure" testID={props.testID}>
           {fullRecordText(props.record)}
         </Text>
@@ -164,7 +164,7 @@ function Form({ form, onPress }: { form: Outcome[]; onPress: () => void }): Reac
           {t('stats.formOrder')}
         </Text>
       </Inline>
-      <View role="img" aria-label={outcomes} style={styles.marks}>
+      <View accessible role="img" aria-label={outcomes} style={styles.marks}>
         {Array.from({ length: FORM_GAMES }, (_, index) => (
           <OutcomeMark key={index} outcome={form[index] ?? null} size={markSize} />
         ))}

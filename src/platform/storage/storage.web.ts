@@ -2,6 +2,7 @@ import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { Storage } from './contract';
 import { DATABASE_NAME } from './database-name';
+import { manageSqliteWorker } from './sqlite-worker';
 import { holdTabLock } from './tab-lock';
 
 // The log commits in less than half the time of a rollback journal. A browser has no shared
@@ -27,13 +28,8 @@ const RETRIES = 50;
 const leaving = new AbortController();
 
 // A page in the back/forward cache keeps its worker, and the worker keeps the files, locking out
-// every other tab. expo-sqlite cannot end its worker, so the worker is caught as it is created.
-globalThis.Worker = class extends Worker {
-  constructor(url: string | URL, options?: WorkerOptions) {
-    super(url, options);
-    leaving.signal.addEventListener('abort', () => this.terminate());
-  }
-};
+// every other tab.
+manageSqliteWorker(leaving.signal);
 addEventListener('pagehide', () => leaving.abort());
 
 // A restored page has no worker, and another tab may have changed the match meanwhile.
