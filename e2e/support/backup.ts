@@ -22,9 +22,16 @@ export async function importBackup(page: Page, file: FileToImport) {
   await goHome(page);
 }
 
-/** From Settings. Resolves to the path of the download. */
-export async function exportBackup(page: Page, kind: 'profile' | 'history' = 'profile') {
-  const download = page.waitForEvent('download', PATIENCE);
-  await tap(page, `export-${kind}`);
-  return (await download).path();
+/** Resolves to the path of the file. */
+async function download(page: Page, testID: string) {
+  const started = page.waitForEvent('download', PATIENCE);
+  await tap(page, testID);
+  return (await started).path();
 }
+
+/** From Settings. */
+export const exportBackup = (page: Page, kind: 'profile' | 'history' = 'profile') =>
+  download(page, `export-${kind}`);
+
+/** From History. */
+export const exportCsv = (page: Page) => download(page, 'export-csv');

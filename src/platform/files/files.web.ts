@@ -20,9 +20,12 @@ const addressOf = (name: string): string => new URL(name, location.origin).href;
 
 /** A blob's bytes are the browser's to hold, outside the page's heap. */
 async function blobOf(content: Content, type?: string): Promise<Blob> {
-  const pieces: Blob[] = [];
-  await content(async (text) => void pieces.push(new Blob([text])));
-  return new Blob(pieces, { type });
+  const pieces: Promise<Blob>[] = [];
+  await content(async (text) => {
+    // A moment later, when the database is already making the next piece on its own thread.
+    pieces.push(new Promise((resolve) => setTimeout(() => resolve(new Blob([text])))));
+  });
+  return new Blob(await Promise.all(pieces), { type });
 }
 
 export const files: Files = {

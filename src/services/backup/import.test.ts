@@ -27,6 +27,17 @@ const state = ({ live }) => live.getState();
 beforeEach(() => files.kept.clear());
 afterEach(() => jest.restoreAllMocks());
 
+test('the log is emptied after every import, and kept short again, also after a failure', async () => {
+  const services = await open();
+  const { sqlite } = services.device;
+  await merge(services, backup());
+  sqlite.failWhen = (sql) => sql === 'commit' && sqlite.log.at(-2).includes('AS json');
+  await expect(merge(services, backup())).rejects.toThrow('full');
+  await settle();
+  expect(sqlite.log.filter((sql) => sql.includes('wal_checkpoint'))).toHaveLength(2);
+  expect(sqlite.raw.prepare('PRAGMA wal_autocheckpoint').get().wal_autocheckpoint).toBe(1000);
+});
+
 describe('a merge', () => {
   test('keeps a match that is present, and the catalog as it is', async () => {
     const services = await open();
