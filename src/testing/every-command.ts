@@ -116,6 +116,12 @@ export const COMMANDS = [
   [mergeFile, after((services) => preview(services, backup()))],
   [replaceWithFile, async (services) => [await preview(services, backup())]],
   [mergeRecords, [{ events: backup().events, formats: backup().formats }]],
-  [mergeResults, async (services) => [(await previewResults(services, RESULTS_CSV)).plan]],
+  [
+    mergeResults,
+    async (services) => {
+      const { sheet, plan } = await previewResults(services, RESULTS_CSV);
+      return [sheet, plan];
+    },
+  ],
   [deleteAllData, []],
 ];

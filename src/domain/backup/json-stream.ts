@@ -1,5 +1,6 @@
 import { JSONParser, TokenType } from '@streamparser/json';
 import { BadFile, FILE_LIMITS } from './bad-file';
+import { isDeeperThan } from './nesting';
 
 export interface JsonListener {
   /** A member of the root object has begun. */
@@ -18,11 +19,6 @@ export interface JsonStream {
 
 /** Elements are inside the root object and one of its arrays. */
 const ELEMENT_DEPTH = 2;
-
-function isDeeperThan(value: unknown, depth: number): boolean {
-  if (typeof value !== 'object' || value === null) return false;
-  return depth === 0 || Object.values(value).some((child) => isDeeperThan(child, depth - 1));
-}
 
 /** The elements in text that follows an element, or null unless it holds only whole ones. */
 function wholeElements(text: string): unknown[] | null {

@@ -14,7 +14,7 @@ interface Source {
 type Sink = (batches: Batch[], done: number) => Promise<void>;
 
 /** Small enough to be parsed and checked between two frames of the progress bar. */
-const CHUNK_BYTES = 512 * 1024;
+const CHUNK_BYTES = 256 * 1024;
 
 /** Any of these marks a file as meant for this reader. Other apps' exports have `matches` too. */
 const OWN_KEYS = ['schemaVersion', 'games', 'lifeEvents', 'timerStates'];

@@ -25,16 +25,17 @@ const ISO_INSTANT =
 const FOUR_DIGIT_YEARS: Range = { min: -62_167_219_200_000, max: 253_402_300_799_999 };
 
 function whole(range: Range): v.GenericSchema<number> {
-  const message = problem({ kind: 'range', ...range });
-  const fits = (n: number): boolean => Number.isInteger(n) && n >= range.min && n <= range.max;
-  return v.pipe(v.number(), v.check(fits, message));
+  const fits = (n: unknown): boolean =>
+    Number.isInteger(n) && (n as number) >= range.min && (n as number) <= range.max;
+  return v.custom<number>(fits, problem({ kind: 'range', ...range }));
 }
 
 /** NaN for what is not an ISO instant. `Date.parse` alone would make March of 30 February. */
 function parseInstant(text: string): number {
   const [, day, time, utc = '', hours, minutes] = ISO_INSTANT.exec(text) ?? [];
   if (!day || (day.slice(8) > '28' && !isDay(day))) return NaN;
-  // The one spelling that every JavaScript engine must read.
+  // The one spelling that every JavaScript engine must read. The app's own files have it already.
+  if (!hours && text[day.length] === 'T') return Date.parse(text);
   return Date.parse(`${day}T${time}${hours ? `${hours}:${minutes}` : utc}`);
 }
 
@@ -57,9 +58,12 @@ const instant = v.pipe(
   ),
 );
 
-const id = v.pipe(
-  v.string(),
-  v.check((text) => text !== '' && text.length <= MAX_ID_LENGTH && storable(text) === text),
+const id = v.custom<string>(
+  (text) =>
+    typeof text === 'string' &&
+    text !== '' &&
+    text.length <= MAX_ID_LENGTH &&
+    storable(text) === text,
 );
 
 const note = v.nullish(textField(MAX_LENGTH.note), '');

@@ -52,6 +52,7 @@ test.each([
   '2-1-1',
   '3.10.202',
   '2026-10-03 25:00',
+  '2026-10-03 18:61',
   'soon',
   '7',
 ])('%s is no date', (text) => expect(readDate(text, 'dayFirst')).toBeNull());

@@ -22,8 +22,10 @@ const NUMBERED: Record<DateOrder, string[]> = {
   dayFirst: ['d M yyyy', 'd M yy'],
   monthFirst: ['M d yyyy', 'M d yy'],
 };
-const IN_EITHER_ORDER = ['yyyy M d', 'd MMM yyyy', 'MMM d yyyy', 'd MMM yy', 'MMM d yy'];
-const CLOCKS = ['H:mm', 'H:mm:ss', 'H:mm:ss.SSS', 'h:mma', 'h:mm:ssa', 'ha'];
+const YEAR_FIRST = ['yyyy M d'];
+const WITH_MONTH_NAME = ['d MMM yyyy', 'MMM d yyyy', 'd MMM yy', 'MMM d yy'];
+const TWELVE_HOURS = ['h:mma', 'h:mm:ssa', 'ha'];
+const TWENTY_FOUR_HOURS = /^[0-2]?\d:\d\d(:\d\d(\.\d+)?)?$/;
 
 const GERMAN_MONTHS: Record<string, string> = {
   mrz: 'mar',
@@ -60,8 +62,8 @@ function plainDay(text: string): string {
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3');
 }
 
-/** That time of day on the day of `date`. Null for what is not a time. */
-export function readTime(text: string, date: number): number | null {
+/** That time on that day. Null for what is not a time. */
+export function readTime(text: string, day: Day): number | null {
   const clock = text
     .toLowerCase()
     .replace(/\s|uhr/g, '')
@@ -70,11 +72,15 @@ export function readTime(text: string, date: number): number | null {
     .replace('midnight', '0:00')
     .replace(/^(\d\d?)\.(\d\d)$/, '$1:$2')
     .replace(/^\d\d?$/, '$&:00');
-  return firstFit(clock, CLOCKS, new Date(date))?.getTime() ?? null;
+  // Every row has a time of its own, and `parseISO` is several times faster than `parse`.
+  const date = TWENTY_FOUR_HOURS.test(clock)
+    ? parseISO(`${day}T${clock.replace(/^\d:/, '0$&')}`)
+    : firstFit(clock, TWELVE_HOURS, parseISO(day));
+  return date?.getTime() || null;
 }
 
 export function isTime(cell: string): boolean {
-  return readTime(cell, CENTURY.getTime()) !== null;
+  return readTime(cell, dayOf(CENTURY.getTime())) !== null;
 }
 
 /** A date with or without a time, which is local unless it names its zone. */
@@ -88,11 +94,13 @@ export function readDate(cell: string, order: DateOrder): Moment | null {
   const time = TIME_AT_END.exec(text);
   const isZoned = WITH_ZONE.test(text);
   const dayText = text.slice(0, isZoned ? 10 : time?.index);
-  const date = firstFit(plainDay(dayText), [...NUMBERED[order], ...IN_EITHER_ORDER], CENTURY);
+  const plain = plainDay(dayText);
+  const patterns = /^\d{4} /.test(plain) ? YEAR_FIRST : [...NUMBERED[order], ...WITH_MONTH_NAME];
+  const date = firstFit(plain, patterns, CENTURY);
   if (!date) return null;
   if (!isZoned && !time?.[1]) return { day: dayOf(date.getTime()), at: null };
 
-  const at = time?.[1] ? readTime(time[1], date.getTime()) : parseISO(text).getTime();
+  const at = time?.[1] ? readTime(time[1], dayOf(date.getTime())) : parseISO(text).getTime();
   return at === null || Number.isNaN(at) ? null : { day: dayOf(at), at };
 }
 

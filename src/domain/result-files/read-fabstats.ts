@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { isDeeperThan } from '../backup/nesting';
 import { readRound } from './cells';
 import { FILE_LIMITS, FileRefusal, refuseAbove } from './refusal';
 import { FIELDS, type Field, type Sheet, type SheetRow } from './sheet';
@@ -21,15 +22,6 @@ const matchRecord = v.object({
 
 const exportFile = v.object({ matches: v.array(v.unknown()) });
 const telltale = v.object({ heroPlayed: v.unknown() });
-
-/** Stops one level past the limit, so that no file can exhaust the stack. */
-function nesting(value: unknown, depth = 0): number {
-  if (typeof value !== 'object' || value === null || depth > FILE_LIMITS.nesting) return depth;
-  return Object.values(value).reduce<number>(
-    (deepest, inner) => Math.max(deepest, nesting(inner, depth + 1)),
-    depth + 1,
-  );
-}
 
 /** "Autumn Open | Round 2 | Rating: +12". Without a round it is a remark that the player typed. */
 function unpackNotes(notes: string): { event: string; round: string; remarks: string[] } {
@@ -78,7 +70,8 @@ function parseJson(json: string): unknown {
 
 export function readFabStats(json: string): Sheet {
   const file = parseJson(json);
-  refuseAbove('nesting', nesting(file));
+  const max = FILE_LIMITS.nesting;
+  if (isDeeperThan(file, max)) throw new FileRefusal({ kind: 'nesting', max });
   if (!v.is(exportFile, file)) throw new FileRefusal({ kind: 'otherJson' });
   refuseAbove('rows', file.matches.length);
   if (file.matches.length > 0 && !file.matches.some((record) => v.is(telltale, record))) {

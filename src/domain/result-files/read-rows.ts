@@ -1,4 +1,4 @@
-import { startOfDay, type Day } from '../days';
+import type { Day } from '../days';
 import { MAX_LENGTH } from '../limits';
 import { tidyName } from '../names';
 import type { Outcome, Side } from '../results';
@@ -105,7 +105,7 @@ function rowReader(sheet: Sheet, order: DateOrder): (row: SheetRow) => ResultRow
     }
 
     const moment = required('date', date);
-    const at = optional('time', (text) => readTime(text, startOfDay(moment.day))) ?? moment.at;
+    const at = optional('time', (text) => readTime(text, moment.day)) ?? moment.at;
     const eventName = stated('event');
     const eventDate = optional('eventDate', date)?.day ?? moment.day;
     const opponent = isExact ? stated('oppName') : stated('oppName')?.replace(GEM_ID, '');

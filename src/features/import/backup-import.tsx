@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useProgress } from '@/components/use-progress';
-import { isEmpty, type ImportReport } from '@/domain/backup/report';
+import { isEmpty } from '@/domain/backup/report';
 import { useFormats } from '@/i18n/formats';
 import { mergeFile, replaceWithFile, type Preview } from '@/services/backup/import';
 import { useServices } from '@/services/services';
@@ -12,35 +11,19 @@ import { Section } from '@/ui/section';
 import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { GuideConflicts } from './guide-conflicts';
-import { ImportError } from './import-error';
 import { ImportFrame } from './import-frame';
-import { ImportProgress } from './import-progress';
-import { ImportResult } from './import-result';
 import { ReportTable } from './report-table';
-
-type Ending = { report: ImportReport; message?: string } | 'failed';
+import { useImportRun } from './use-import-run';
 
 /** From the preview of a staged backup to the result. */
 export function BackupImport({ preview }: { preview: Preview }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const confirm = useConfirm();
-  const [done, onProgress] = useProgress();
-  const [ending, setEnding] = useState<Ending | null>(null);
+  const { run, screen } = useImportRun();
   const [takeGuideIds, setTakeGuideIds] = useState<string[]>([]);
   const { header, merge, onDevice } = preview;
   const hasData = !isEmpty(onDevice);
-
-  async function apply(command: () => Promise<ImportReport>, message?: string): Promise<void> {
-    onProgress(0);
-    try {
-      setEnding({ report: await command(), message });
-    } catch (error) {
-      console.warn(error);
-      setEnding('failed');
-    }
-    onProgress(null);
-  }
 
   async function replace(): Promise<void> {
     const question = {
@@ -50,14 +33,10 @@ export function BackupImport({ preview }: { preview: Preview }): ReactNode {
     };
     if (hasData && !(await confirm(question))) return;
     const message = hasData ? t('import.result.safetyCopy') : undefined;
-    await apply(() => replaceWithFile(services, preview, onProgress), message);
+    await run((onProgress) => replaceWithFile(services, preview, onProgress), { message });
   }
 
-  if (ending === 'failed') {
-    return <ImportError message={t('importFaults.writeFailed')} onRetry={() => setEnding(null)} />;
-  }
-  if (ending) return <ImportResult {...ending} />;
-  if (done !== null) return <ImportProgress step="writing" done={done} />;
+  if (screen) return screen;
 
   // On a new phone only a replace brings the settings along, and it has nothing to destroy.
   const isMove = !hasData && header.kind === 'profile';
@@ -75,14 +54,21 @@ export function BackupImport({ preview }: { preview: Preview }): ReactNode {
         testID="import-merge"
         kind={isMove ? 'secondary' : 'primary'}
         label={t('import.merge')}
-        onPress={() => apply(() => mergeFile(services, { takeGuideIds, onProgress }))}
+        onPress={() => run((onProgress) => mergeFile(services, { takeGuideIds, onProgress }))}
       />
     </Inline>
+  );
+
+  const ifReplaced = (
+    <Section title={t('import.preview.replaceTitle')}>
+      <Explanation text={t(isMove ? 'import.preview.move' : `import.replaceWith.${header.kind}`)} />
+    </Section>
   );
 
   return (
     <ImportFrame footer={footer}>
       <FileCard preview={preview} />
+      {isMove && ifReplaced}
       <Section title={t('import.preview.mergeTitle')}>
         <Explanation text={t('import.preview.merge')} />
         <ReportTable report={merge} tense="preview" />
@@ -92,11 +78,7 @@ export function BackupImport({ preview }: { preview: Preview }): ReactNode {
         takenIds={takeGuideIds}
         onChange={setTakeGuideIds}
       />
-      <Section title={t('import.preview.replaceTitle')}>
-        <Explanation
-          text={t(isMove ? 'import.preview.move' : `import.replaceWith.${header.kind}`)}
-        />
-      </Section>
+      {!isMove && ifReplaced}
     </ImportFrame>
   );
 }

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { BadFile, FILE_LIMITS, type Cause, type Place } from '@/domain/backup/bad-file';
 import { shown } from '@/domain/backup/check';
+import { FileRefusal } from '@/domain/result-files/refusal';
 import type { Complaint } from './import-error';
 
 function placeText(t: TFunction, { list, position, id }: Place): string {
@@ -15,6 +16,9 @@ function causeText(t: TFunction, cause: Cause): string {
 
 /** Why a file was refused, in the player's language. */
 export function complaintOf(t: TFunction, error: unknown): Complaint {
+  if (error instanceof FileRefusal) {
+    return { message: t(`resultFiles.faults.${error.fault.kind}`, { replace: error.fault }) };
+  }
   if (!(error instanceof BadFile)) return { message: t('importFaults.unreadable') };
   const { fault } = error;
 

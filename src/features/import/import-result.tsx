@@ -10,11 +10,14 @@ import { Inline, Stack } from '@/ui/stack';
 import { ImportFrame } from './import-frame';
 import { ReportTable } from './report-table';
 
-interface Props {
-  report: ImportReport;
+export interface ResultExtras {
   message?: string;
   /** Shown below the counts. */
   children?: ReactNode;
+}
+
+interface Props extends ResultExtras {
+  report: ImportReport;
 }
 
 export function ImportResult({ report, message, children }: Props): ReactNode {

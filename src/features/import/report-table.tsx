@@ -18,8 +18,9 @@ function useRemarks({ report, tense }: Props): string[] {
   const { t } = useTranslation();
   const { continued, skippedInProgress, withoutEvent, guideConflicts, guidesTaken } = report;
   const guidesKept = tense === 'result' ? guideConflicts.length - guidesTaken : 0;
+  const isSame = changesNothing(report) && guideConflicts.length === 0;
   return [
-    tense === 'preview' && changesNothing(report) && t('import.preview.nothingNew'),
+    tense === 'preview' && isSame && t('import.preview.nothingNew'),
     continued && t(`import.${tense}.continued`),
     skippedInProgress > 0 && t(`import.${tense}.skipped`, { count: skippedInProgress }),
     withoutEvent > 0 && t(`import.${tense}.withoutEvent`, { count: withoutEvent }),

@@ -41,7 +41,7 @@ test.each([
   ['games', 1, 'note', 'x'.repeat(2001), 'tooLong'],
   ['games', 2, 'matchId', 'nowhere', 'dangling'],
   ['lifeEvents', 2, 'delta', 0, 'invalid'],
-  ['lifeEvents', 2, 'delta', '5', 'invalid'],
+  ['lifeEvents', 2, 'delta', '5', 'range'],
   ['lifeEvents', 2, 'seq', 1, 'repeated'],
   ['lifeEvents', 4, 'id', 'life-1', 'repeated'],
   ['lifeEvents', 5, 'gameId', 'nowhere', 'dangling'],

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { HeroSheet } from '@/components/hero-field';
 import { HeroMark } from '@/components/hero-mark';
 import { HeroRow } from '@/components/hero-row';
+import type { Format } from '@/domain/format';
+import { nameKey } from '@/domain/names';
 import type { HeroAnswer, HeroName } from '@/domain/result-files/hero-names';
 import { useHero } from '@/services/live';
 import { Icon } from '@/ui/icon';
@@ -19,14 +21,25 @@ const CANDIDATES_SHOWN = 8;
 
 interface Props {
   names: HeroName[];
+  formats: Pick<Format, 'id' | 'name'>[];
   onAnswer: (key: string, answer: HeroAnswer) => void;
 }
 
 /** Names that need an answer come first, and keep their place once they have one. */
-export function HeroNames({ names, onAnswer }: Props): ReactNode {
+export function HeroNames({ names, formats, onAnswer }: Props): ReactNode {
   const { t } = useTranslation();
   const isMatched = (name: HeroName): number => Number(name.candidates.length === 1);
   const ordered = [...names].sort((a, b) => isMatched(a) - isMatched(b) || b.uses - a.uses);
+
+  /** "Dori" is one hero in Blitz and another in Classic Constructed, so it can be listed twice. */
+  function titleOf({ key, text, formatId }: HeroName): string {
+    const quoted = t('resultFiles.heroes.name', { text });
+    const hasTwin = names.some(
+      (other) => other.key !== key && nameKey(other.text) === nameKey(text),
+    );
+    return hasTwin ? `${quoted} · ${formats.find(({ id }) => id === formatId)?.name}` : quoted;
+  }
+
   return (
     <CappedSection
       testID="all-hero-names"
@@ -34,20 +47,27 @@ export function HeroNames({ names, onAnswer }: Props): ReactNode {
       items={ordered}
       shown={6}
       keyOf={(name) => name.key}
-      render={(name) => <NameRow name={name} onAnswer={(answer) => onAnswer(name.key, answer)} />}
+      render={(name) => (
+        <NameRow
+          name={name}
+          title={titleOf(name)}
+          onAnswer={(answer) => onAnswer(name.key, answer)}
+        />
+      )}
     />
   );
 }
 
 interface NameProps {
   name: HeroName;
+  title: string;
   onAnswer: (answer: HeroAnswer) => void;
 }
 
-function NameRow({ name, onAnswer }: NameProps): ReactNode {
+function NameRow({ name, title, onAnswer }: NameProps): ReactNode {
   const { t } = useTranslation();
   const [open, setOpen] = useState(false);
-  const { text, answer, candidates, uses } = name;
+  const { answer, candidates, uses } = name;
   const hero = useHero(typeof answer === 'object' ? answer?.heroId : null);
 
   function meaning(): string {
@@ -63,7 +83,7 @@ function NameRow({ name, onAnswer }: NameProps): ReactNode {
         leads
         testID="hero-name"
         leading={<HeroMark hero={hero} size={30} />}
-        title={t('resultFiles.heroes.name', { text })}
+        title={title}
         tone={answer === null ? 'accentInk' : undefined}
         detail={meaning()}
         trailing={
@@ -73,15 +93,15 @@ function NameRow({ name, onAnswer }: NameProps): ReactNode {
         }
         onPress={() => setOpen(true)}
       />
-      {open && <AnswerSheet name={name} onAnswer={onAnswer} onClose={() => setOpen(false)} />}
+      {open && <AnswerSheet {...{ name, title, onAnswer }} onClose={() => setOpen(false)} />}
     </>
   );
 }
 
-function AnswerSheet({ name, onAnswer, onClose }: NameProps & { onClose: () => void }): ReactNode {
+function AnswerSheet(props: NameProps & { onClose: () => void }): ReactNode {
+  const { name, title, onAnswer, onClose } = props;
   const { t } = useTranslation();
   const [searching, setSearching] = useState(false);
-  const title = t('resultFiles.heroes.name', { text: name.text });
 
   function answer(given: HeroAnswer): void {
     onClose();

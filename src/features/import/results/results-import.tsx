@@ -1,18 +1,12 @@
-import type { TFunction } from 'i18next';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FileRefusal } from '@/domain/result-files/refusal';
 import type { PickedFile } from '@/services/backup/files';
 import { openResults, type OpenedResults } from '@/services/result-files/open-results';
 import { useServices } from '@/services/services';
+import { complaintOf } from '../complaint';
 import { ImportError } from '../import-error';
 import { ImportProgress } from '../import-progress';
 import { ResultsPreview } from './results-preview';
-
-function refusalText(t: TFunction, error: unknown): string {
-  if (!(error instanceof FileRefusal)) return t('importFaults.unreadable');
-  return t(`resultFiles.faults.${error.fault.kind}`, { replace: error.fault });
-}
 
 /** The import of any file that is not a backup. */
 export function ResultsImport({ file }: { file: PickedFile }): ReactNode {
@@ -25,6 +19,6 @@ export function ResultsImport({ file }: { file: PickedFile }): ReactNode {
   }, [services, file]);
 
   if (!opened) return <ImportProgress step="reading" done={1} />;
-  if ('error' in opened) return <ImportError message={refusalText(t, opened.error)} />;
+  if ('error' in opened) return <ImportError {...complaintOf(t, opened.error)} />;
   return <ResultsPreview {...opened} />;
 }

@@ -1,8 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormatField } from '@/components/format-field';
-import { useProgress } from '@/components/use-progress';
-import type { ImportReport } from '@/domain/backup/report';
 import type { DateOrder } from '@/domain/result-files/dates';
 import { interpret } from '@/domain/result-files/interpret';
 import { DEFAULT_FORMAT_ID, NO_ANSWERS, planImport } from '@/domain/result-files/plan';
@@ -13,10 +11,8 @@ import { useServices } from '@/services/services';
 import { Button } from '@/ui/button';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
-import { ImportError } from '../import-error';
 import { ImportFrame } from '../import-frame';
-import { ImportProgress } from '../import-progress';
-import { ImportResult } from '../import-result';
+import { useImportRun } from '../use-import-run';
 import { ColumnMapping } from './column-mapping';
 import { DateOrderField } from './date-order-field';
 import { FirstMatches } from './first-matches';
@@ -28,8 +24,7 @@ import { UnreadableRows } from './unreadable-rows';
 export function ResultsPreview({ sheet: guessed, device }: OpenedResults): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
-  const [done, onProgress] = useProgress();
-  const [ending, setEnding] = useState<ImportReport | 'failed' | null>(null);
+  const { run, screen } = useImportRun();
   const [sheet, setSheet] = useState(guessed);
   const [chosenOrder, setChosenOrder] = useState<DateOrder | null>(null);
   const [answers, setAnswers] = useState(NO_ANSWERS);
@@ -44,23 +39,11 @@ export function ResultsPreview({ sheet: guessed, device }: OpenedResults): React
     [matches, source, device, answers],
   );
 
-  async function merge(): Promise<void> {
-    onProgress(0);
-    try {
-      setEnding(await mergeResults(services, sheet, plan, onProgress));
-    } catch (error) {
-      console.warn(error);
-      setEnding('failed');
-    }
-    onProgress(null);
-  }
+  if (screen) return screen;
 
   const leftOut = <UnreadableRows rows={unreadable} source={source} />;
-  if (ending === 'failed') {
-    return <ImportError message={t('importFaults.writeFailed')} onRetry={() => setEnding(null)} />;
-  }
-  if (ending) return <ImportResult report={ending}>{leftOut}</ImportResult>;
-  if (done !== null) return <ImportProgress step="writing" done={done} />;
+  const merge = (): Promise<void> =>
+    run((onProgress) => mergeResults(services, sheet, plan, onProgress), { children: leftOut });
 
   const footer = (
     <Button
@@ -92,7 +75,11 @@ export function ResultsPreview({ sheet: guessed, device }: OpenedResults): React
           </Text>
         </Stack>
       )}
+      {isTyped(source) && (
+        <ColumnMapping sheet={sheet} onChange={(columns) => setSheet({ ...sheet, columns })} />
+      )}
       <HeroNames
+        formats={[...device.formats, ...plan.records.formats]}
         names={plan.heroNames}
         onAnswer={(key, answer) =>
           setAnswers({ ...answers, heroes: { ...answers.heroes, [key]: answer } })
@@ -100,9 +87,6 @@ export function ResultsPreview({ sheet: guessed, device }: OpenedResults): React
       />
       {leftOut}
       {order && <FirstMatches records={plan.records} device={device} />}
-      {isTyped(source) && (
-        <ColumnMapping sheet={sheet} onChange={(columns) => setSheet({ ...sheet, columns })} />
-      )}
     </ImportFrame>
   );
 }
