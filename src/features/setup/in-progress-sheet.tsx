@@ -1,6 +1,5 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { HeroMark } from '@/components/hero-mark';
 import { useHeroText } from '@/components/hero-text';
 import { LifeFigure } from '@/components/hero-row';
@@ -14,18 +13,6 @@ import { Sheet } from '@/ui/sheet';
 import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import type { Action } from '@/ui/touchable';
-
-const COVERED_MS = 500;
-
-/** The buttons appear where New match just was, and a double tap on that must not delete a match. */
-function BriefCover(): ReactNode {
-  const [covering, setCovering] = useState(true);
-  useEffect(() => {
-    const timeout = setTimeout(() => setCovering(false), COVERED_MS);
-    return () => clearTimeout(timeout);
-  }, []);
-  return covering && <View collapsable={false} style={StyleSheet.absoluteFill} />;
-}
 
 function SeatRow({ seat }: { seat: Seat }): ReactNode {
   const hero = useHero(seat.heroId);
@@ -42,7 +29,6 @@ function SeatRow({ seat }: { seat: Seat }): ReactNode {
 /** Only one match can be in progress, so this is settled before anything is picked. */
 export function InProgressSheet({ onDiscard }: { onDiscard: Action }): ReactNode {
   const { t } = useTranslation();
-
   const goBack = useGoBack();
   const table = useLive((state) => state.tables.match);
 
@@ -56,7 +42,6 @@ export function InProgressSheet({ onDiscard }: { onDiscard: Action }): ReactNode
         label={t('home.resume')}
         onPress={goToMatch}
       />
-      <BriefCover />
     </Inline>
   );
 

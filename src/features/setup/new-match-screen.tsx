@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { HeroPicker } from '@/components/hero-picker';
@@ -8,7 +8,6 @@ import { useFormat, useHero, useLive } from '@/services/live';
 import { deleteMatch } from '@/services/match';
 import { Stack } from '@/ui/stack';
 import { useParams } from '@/ui/use-params';
-import { DoubleTapShield, type Shield } from './double-tap-shield';
 import { FormatStep } from './format-step';
 import { InProgressSheet } from './in-progress-sheet';
 import { LastStep } from './last-step';
@@ -17,13 +16,11 @@ import { StepScreen } from './step-screen';
 import { useSetupForm } from './use-setup-form';
 import { useSteps } from './use-steps';
 
-type Params = Partial<Record<'myHeroId' | 'formatId' | 'eventId' | 'round', string>>;
-
 /** Set-up, one step at a time. What the address gives is not asked. */
 export function NewMatchScreen(): ReactNode {
   const { t } = useTranslation();
   const run = useCommand();
-  const params = useParams<keyof Params>();
+  const params = useParams<'myHeroId' | 'formatId' | 'eventId' | 'round'>();
   const steps = useSteps({
     myHeroId: useHero(params.myHeroId)?.id ?? null,
     formatId: useFormat(params.formatId)?.id ?? null,
@@ -38,7 +35,6 @@ export function NewMatchScreen(): ReactNode {
   const format = useFormat(picks.formatId);
   const theirs = useHero(picks.oppHeroId);
   const hasGuide = useGuidesFor(picks.myHeroId, picks.oppHeroId).length > 0;
-  const shield = useRef<Shield>(null);
 
   const matchId = useLive((state) => state.match?.id);
   // The match that this set-up starts is in progress too, and must not be asked about.
@@ -47,7 +43,6 @@ export function NewMatchScreen(): ReactNode {
 
   function pick(id: string): void {
     Keyboard.dismiss();
-    shield.current?.raise();
     steps.pick(id);
   }
 
@@ -88,11 +83,11 @@ export function NewMatchScreen(): ReactNode {
   }
 
   return (
-    <DoubleTapShield ref={shield}>
+    <>
       {step()}
       {inTheWay !== undefined && (
         <InProgressSheet onDiscard={() => run((services) => deleteMatch(services, inTheWay))} />
       )}
-    </DoubleTapShield>
+    </>
   );
 }
