@@ -10,10 +10,18 @@ export interface FieldProps {
   hint?: string;
 }
 
+/** The role is a live region only in a browser; Android needs `aria-live` to read it out. */
+export function FieldError({ message }: { message: string }): ReactNode {
+  return (
+    <Text role="alert" aria-live="assertive" variant="caption" tone="bad">
+      {message}
+    </Text>
+  );
+}
+
 /** The label above a control, and the message below it. */
 export function Field(props: FieldProps & { counter?: string; children: ReactNode }): ReactNode {
   const { label, error, hint, counter, children } = props;
-  const message = error ?? hint;
   return (
     <Stack gap="xs">
       <Inline>
@@ -29,9 +37,10 @@ export function Field(props: FieldProps & { counter?: string; children: ReactNod
         ) : null}
       </Inline>
       {children}
-      {message ? (
-        <Text role={error ? 'alert' : undefined} variant="caption" tone={error ? 'bad' : 'muted'}>
-          {message}
+      {error ? <FieldError message={error} /> : null}
+      {hint && !error ? (
+        <Text variant="caption" tone="muted">
+          {hint}
         </Text>
       ) : null}
     </Stack>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { FieldError } from './field';
 import { Stack } from './stack';
 import { Text } from './text';
 import { RADIUS, SIZE, SPACE, themed, useColors, type Tone } from './theme';
@@ -62,11 +63,7 @@ export function Segmented<Value>(props: Props<Value>): ReactNode {
           );
         })}
       </View>
-      {error ? (
-        <Text role="alert" variant="caption" tone="bad">
-          {error}
-        </Text>
-      ) : null}
+      {error ? <FieldError message={error} /> : null}
     </Stack>
   );
 }

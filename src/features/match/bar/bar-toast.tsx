@@ -24,6 +24,7 @@ export function BarToast(): ReactNode {
   return (
     <View
       role="alert"
+      aria-live="assertive"
       testID="table-toast"
       pointerEvents="none"
       style={[styles.toast, failed && styles.failed]}

@@ -86,7 +86,14 @@ export function TimerControls({ kind, onAdjust }: Props): ReactNode {
         />
       </View>
       {phase === 'overtime' && (
-        <Text role="alert" variant="micro" tone="onFill" centered style={styles.reminder}>
+        <Text
+          role="alert"
+          aria-live="assertive"
+          variant="micro"
+          tone="onFill"
+          centered
+          style={styles.reminder}
+        >
           {t('timer.reminder')}
         </Text>
       )}
