@@ -55,8 +55,8 @@ export async function tapRow(page: Page, testID: string): Promise<void> {
   const rows = shown(page, testID);
   await rows.first().waitFor();
   const topmost = await rows.evaluateAll((all) => {
-    const top = (row: Element): number => row.getBoundingClientRect().top;
-    return all.sort((a, b) => top(a) - top(b))[0]?.textContent ?? '';
+    all.sort((a, b) => a.getBoundingClientRect().top - b.getBoundingClientRect().top);
+    return all[0]?.textContent ?? '';
   });
   await rows.filter({ hasText: topmost }).first().tap();
 }
