@@ -11,7 +11,12 @@ export function MissingScreen(): ReactNode {
   const { t } = useTranslation();
   return (
     <Screen title={t('appName')}>
-      <EmptyState testID="missing" icon={SearchX} title={t('faults.missingTitle')} message={t('faults.missing')}>
+      <EmptyState
+        testID="missing"
+        icon={SearchX}
+        title={t('faults.missingTitle')}
+        message={t('faults.missing')}
+      >
         <Button label={t('faults.home')} onPress={() => router.dismissTo('/')} />
       </EmptyState>
     </Screen>
