@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { dayOf, startOfDay } from '@/domain/days';
 import { periodOf, type DayRange, type MatchFilter } from '@/domain/filter';
 import { useFormats } from '@/i18n/formats';
-import { useEvents } from '@/services/events';
+import { useStanding } from '@/services/events';
 import { useFilter } from '@/services/filter';
 import { useFormat, useHero } from '@/services/live';
 import { useServices } from '@/services/services';
@@ -76,9 +76,8 @@ function DatesChip({ range }: { range: DayRange }): ReactNode {
 
 function EventChip({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
-  const events = useEvents();
-  const name = events?.find((event) => event.id === id)?.name;
-  const label = name ?? t(events ? 'filter.deletedEvent' : 'terms.event');
+  const event = useStanding(id);
+  const label = event?.name ?? t(event === null ? 'filter.deletedEvent' : 'terms.event');
   return <ConditionChip name="eventId" label={label} />;
 }
 

@@ -1,12 +1,13 @@
-import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+// One listener for the whole app: react-native-web fails to remove any but the last one added.
+const useSetting = create<boolean>((set) => {
+  void AccessibilityInfo.isReduceMotionEnabled().then(set);
+  AccessibilityInfo.addEventListener('reduceMotionChanged', set);
+  return false;
+});
 
 export function useReducedMotion(): boolean {
-  const [reduced, setReduced] = useState(false);
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
-    const listener = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
-    return () => listener.remove();
-  }, []);
-  return reduced;
+  return useSetting();
 }

@@ -2,7 +2,7 @@ import { type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/form-field';
-import { useEvents } from '@/services/events';
+import { useEvents, useStanding } from '@/services/events';
 import { Segmented } from '@/ui/segmented';
 import { Stack } from '@/ui/stack';
 import type { SetupForm } from './use-setup-form';
@@ -15,9 +15,10 @@ export function EventChoice({ form }: { form: SetupForm }): ReactNode {
   const { t } = useTranslation();
   const { control } = form;
   const { field } = useController({ control, name: 'eventId' });
-  const events = useEvents() ?? [];
-  const latest = events.filter((event) => event.status === 'open').slice(0, OFFERED);
-  const offered = events.filter((event) => latest.includes(event) || event.id === field.value);
+  const latest = (useEvents('open') ?? []).slice(0, OFFERED);
+  const chosen = useStanding(field.value);
+  const isOlder = chosen && latest.every(({ id }) => id !== chosen.id);
+  const offered = isOlder ? [...latest, chosen] : latest;
   if (offered.length === 0) return null;
 
   const segments = [

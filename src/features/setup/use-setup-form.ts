@@ -3,7 +3,7 @@ import { useLayoutEffect } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
 import { nextRound } from '@/domain/event';
 import { proposedLife, SETUP_FORM, type SetupInput, type SetupOutput } from '@/domain/setup-form';
-import { useEvents, useStanding } from '@/services/events';
+import { useStanding } from '@/services/events';
 import { useHero } from '@/services/live';
 import type { Picks } from './use-steps';
 
@@ -14,7 +14,7 @@ type Given = Pick<SetupInput, 'eventId' | 'round'>;
 /** Numbers the round whenever the event changes, and lets go of an event that was deleted. */
 function useEventRound({ control, setValue }: SetupForm, given: Given): void {
   const eventId = useWatch({ control, name: 'eventId' });
-  const isGone = useEvents()?.every((event) => event.id !== eventId);
+  const isGone = useStanding(given.eventId) === null && eventId === given.eventId;
   const standing = useStanding(eventId);
   const numbered = standing?.id === eventId ? String(nextRound(standing).round) : '';
   const round = eventId !== null && eventId === given.eventId ? given.round || numbered : numbered;
