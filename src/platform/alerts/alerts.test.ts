@@ -103,6 +103,7 @@ describe('scheduling', () => {
 
 if (Platform.OS === 'android') {
   it.each(SETTINGS)('uses the channel $name for its settings', async ({ sound, vibrate, name }) => {
+    hasAudioModule.mockReturnValue(true);
     await alerts.schedule({ ...ALERT, sound, vibrate });
 
     const [{ content, trigger }] = scheduled();
@@ -114,6 +115,12 @@ if (Platform.OS === 'android') {
     });
     expect(content.sound).toBe(sound && 'round_over.wav');
     expect(Array.isArray(content.vibrate)).toBe(vibrate);
+  });
+
+  it('names no sound file in Expo Go, which would log an error for it', async () => {
+    hasAudioModule.mockReturnValue(false);
+    await alerts.schedule(ALERT);
+    expect(channels.get(scheduled()[0].trigger.channelId)).not.toHaveProperty('sound');
   });
 
   it('renames the channels in a new language', async () => {

@@ -6,6 +6,7 @@ import {
   setNotificationChannelAsync,
 } from 'expo-notifications';
 
+import { hasAudioModule } from '../alarm/audio-module';
 import { ANDROID_BUZZES } from '../alarm/buzzes';
 import type { RoundAlert } from './contract';
 
@@ -27,6 +28,12 @@ export function channelId({ sound, vibrate }: Signals): string {
   return `round-v1-${sound ? 'sound' : 'mute'}-${vibrate ? 'vibrate' : 'still'}`;
 }
 
+/** An omitted sound means the system's, which is all that Expo Go has. Only null is silent. */
+function soundOf({ sound }: Signals): { sound?: string | null } {
+  if (!sound) return { sound: null };
+  return hasAudioModule() ? { sound: ALARM_SOUND } : {};
+}
+
 /** Creates the channels, or renames them after a change of language. */
 export async function setChannels(names: RoundAlert['channelNames']): Promise<void> {
   for (const [kind, signals] of CHANNELS) {
@@ -35,8 +42,7 @@ export async function setChannels(names: RoundAlert['channelNames']): Promise<vo
       importance: AndroidImportance.HIGH,
       lockscreenVisibility: AndroidNotificationVisibility.PUBLIC,
       showBadge: false,
-      // An omitted sound means the default one; only null is silent.
-      sound: signals.sound ? ALARM_SOUND : null,
+      ...soundOf(signals),
       audioAttributes: {
         usage: AndroidAudioUsage.ALARM,
         contentType: AndroidAudioContentType.SONIFICATION,
