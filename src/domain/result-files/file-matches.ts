@@ -34,6 +34,15 @@ function counter(): (key: string) => number {
   };
 }
 
+/** The row's match note goes to its game, unless it only repeats the first row's. */
+function addLaterRow(match: Gathered, row: ResultRow): void {
+  const added = row.note === match.note ? '' : row.note;
+  for (const game of row.games) {
+    match.games.push({ ...game, note: [game.note, added].filter(Boolean).join('\n') });
+  }
+  match.wentToTime ||= row.wentToTime ?? match.wentToTime;
+}
+
 /**
  * Joins the rows of one match, and gives it an id. Without one in the file, the id comes from what
  * the row says and from its number among equal rows. Spelling, notes and the player's answers in
@@ -58,9 +67,7 @@ function gather(rows: ResultRow[], source: Sheet['source']): Gathered[] {
     const begun = givenId ? matches.get(givenId) : isNextGame && previous?.match;
 
     if (begun && !begun.bye) {
-      // The app repeats the match's note in every row. In a player's sheet, each row has its own.
-      const note = givenId ? '' : row.note;
-      begun.games.push(...row.games.map((game) => ({ ...game, note: game.note || note })));
+      addLaterRow(begun, row);
       continue;
     }
 

@@ -76,6 +76,8 @@ function rowReader(sheet: Sheet, order: DateOrder): (row: SheetRow) => ResultRow
   const yesNo = remembering(readYesNo);
   const isVoid = remembering(saysNothing);
   const tidy = remembering(tidyName);
+  // "Bye, Anna" is a person, with her surname first.
+  const namesNobody = (text: string): boolean => result(text) === 'bye' && !text.includes(',');
 
   return (row) => {
     if (row.problem) throw new Unreadable(row.problem);
@@ -110,8 +112,7 @@ function rowReader(sheet: Sheet, order: DateOrder): (row: SheetRow) => ResultRow
     const eventDate = optional('eventDate', date)?.day ?? moment.day;
     const opponent = isExact ? stated('oppName') : stated('oppName')?.replace(GEM_ID, '');
 
-    const facedNobody =
-      !isExact && [opponent, cell('oppHero')].some((c) => result(c ?? '') === 'bye');
+    const facedNobody = !isExact && [opponent ?? '', cell('oppHero')].some(namesNobody);
     const isUndecided = isExact && isBlank(cell('result'));
     const outcomes = facedNobody ? 'bye' : isUndecided ? null : required('result', outcome);
     const bye = outcomes === 'bye';

@@ -258,6 +258,27 @@ describe('rows', () => {
     ).toBe('bc');
   });
 
+  test('what a later game’s row says of the match is kept', async () => {
+    const text = `Date,Game,Result,Game note,Match note,Went to time
+      2026-10-03,1,W,Fast,Feature table,No
+      2026-10-03,2,L,Slow,Feature table,
+      2026-10-03,3,D,Slower,Judge call,Yes`;
+    await importResults(services, text);
+    expect(dump().matches).toMatchObject([{ note: 'Feature table', wentToTime: 1 }]);
+    expect(dump().games.map((game) => game.note)).toEqual(['Fast', 'Slow', 'Slower\nJudge call']);
+  });
+
+  test('an opponent whose surname is Bye is no bye', async () => {
+    const rows = ['"Bye, Anna (20000009)",Loss', 'Bye (odd number),Win', 'Freilos,'];
+    const text = ['Opponent,Result,Date', ...rows.map((row) => `${row},2026-10-03`)];
+    await importResults(services, text.join('\n'));
+    expect(await oldestFirst()).toMatchObject([
+      { bye: false, oppName: 'Bye, Anna', losses: 1 },
+      { bye: true },
+      { bye: true },
+    ]);
+  });
+
   test('long event names keep their end', async () => {
     const rows = [1, 2].map((n) => `2026-10-03,W,${'Very long name '.repeat(6)}Flight ${n}`);
     const { plan } = await importResults(services, ['Date,Result,Event', ...rows].join('\n'));
