@@ -50,14 +50,16 @@ const GAME_START = `coalesce(game.startedAt, iif(log.log IS NULL, NULL, ifnull(
   (SELECT max(endedAt) FROM staged.games WHERE matchId = match.id AND "index" < game."index"),
   match.startedAt)))`;
 
+const ON_TABLE = "outcome IS NULL AND match.status = 'inProgress'";
+
 const COPY_GAMES = `
   INSERT INTO main.games (id, matchId, number, startLifeMe, startLifeOpp, outcome, firstPlayer,
     note, startedAt, endedAt, endLifeMe, endLifeOpp)
   SELECT game.id, match.id, game."index", startLifeMe, startLifeOpp, outcome, firstPlayer,
     game.note, ${GAME_START},
-    iif(outcome IS NULL AND match.status = 'inProgress', NULL, game.endedAt),
-    iif(outcome IS NULL, NULL, startLifeMe + log.me),
-    iif(outcome IS NULL, NULL, startLifeOpp + log.opp)
+    iif(${ON_TABLE}, NULL, game.endedAt),
+    iif(${ON_TABLE}, NULL, startLifeMe + log.me),
+    iif(${ON_TABLE}, NULL, startLifeOpp + log.opp)
   FROM ${GAMES_IN_STEP} LEFT JOIN staged.logs AS log ON log.gameId = game.id WHERE ${IN_STEP}`;
 
 const COPY_LIFE_EVENTS = `

@@ -86,6 +86,11 @@ describe('a merge', () => {
     expect(state(services).match.game).toMatchObject({ number: 3, outcome: null, startLifeMe: 18 });
   });
 
+  test('keeps the end totals of a game that lacks its result, for when that is entered', async () => {
+    const services = await servicesWith(backup((file) => (file.games[0].outcome = null)));
+    expect(rows(services).games[0]).toMatchObject({ endLifeMe: 21, endLifeOpp: 8 });
+  });
+
   test('leaves the quick game on its table, and pauses its timer for that of a match', async () => {
     const services = await open();
     await openQuickGame(services);
