@@ -71,7 +71,8 @@ export function createDb(sqlite: Sqlite): Db {
     acquireConnection: async () => connection,
     beginTransaction: run('begin immediate'),
     commitTransaction: run('commit'),
-    rollbackTransaction: run('rollback'),
+    // On a full disk SQLite may have rolled back already. The error to report is the first one.
+    rollbackTransaction: () => run('rollback')().catch(nothing),
     releaseConnection: nothing,
     destroy: nothing,
   };

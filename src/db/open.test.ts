@@ -51,3 +51,14 @@ test('a migration that fails leaves nothing behind, and the next launch complete
   sqlite.failWhen = null;
   expect((await readSnapshot(await openDatabase(sqlite))).heroes).toHaveLength(153);
 });
+
+test('a full disk is reported as such, although SQLite has ended the transaction itself', async () => {
+  const sqlite = nodeSqlite();
+  const db = await openDatabase(sqlite);
+  const before = sqlite.dump();
+  sqlite.raw.exec('PRAGMA max_page_count = 1');
+  const row = { key: 'large', value: JSON.stringify('x'.repeat(1e6)) };
+  const insert = (transaction) => transaction.insertInto('settings').values(row).execute();
+  await expect(db.transaction().execute(insert)).rejects.toThrow('disk is full');
+  expect(sqlite.dump()).toEqual(before);
+});
