@@ -3,6 +3,7 @@ import type { MatchFilter } from '@/domain/filter';
 import type { MatchSummary } from '@/domain/match';
 import { useLive } from './live';
 import { useRead } from './read';
+import { useRecentHeroIds } from './recent-heroes';
 
 /** Finished matches, newest first. For short lists: it reads up to `limit` at once. */
 export function useMatches(filter: MatchFilter, limit?: number): MatchSummary[] | undefined {
@@ -13,10 +14,11 @@ export function useMatchCount(filter: MatchFilter): number | undefined {
   return useRead(['matchCount', filter], (db) => countMatches(db, filter));
 }
 
-/** What a new form starts with: the hero and format of the last match, else the first format. */
+/** What a new form starts with: the last hero played, and the last match's format or the first. */
 export function useLastPlayed(): Pick<MatchSummary, 'myHeroId' | 'formatId'> | undefined {
   const firstFormatId = useLive((state) => state.formats[0]?.id ?? '');
   const latest = useMatches({}, 1);
-  if (!latest) return undefined;
-  return { myHeroId: latest[0]?.myHeroId ?? null, formatId: latest[0]?.formatId ?? firstFormatId };
+  const heroIds = useRecentHeroIds('me');
+  if (!latest || !heroIds) return undefined;
+  return { myHeroId: heroIds[0] ?? null, formatId: latest[0]?.formatId ?? firstFormatId };
 }
