@@ -6,22 +6,16 @@ import { tidyName } from '@/domain/names';
 import type { Tally } from '@/domain/results';
 import { matching } from './filter';
 import type { Db } from './schema';
+import { MATCHES } from './tallies';
 
 export type Rivals = Pick<Pairing, 'myHeroId' | 'oppHeroId' | 'oppName'>;
 
-/** Game wins less game losses. Null for a match without a result, and so for a bye. */
-const LEAD = sql<number | null>`(
-  select sum((outcome = 'win') - (outcome = 'loss')) from games where matchId = matches.id)`;
-
-async function matchRecord(db: Db, filter: MatchFilter): Promise<Tally> {
-  const rows = await db
+function matchRecord(db: Db, filter: MatchFilter): Promise<Tally> {
+  return db
     .selectFrom('matches')
-    .select(({ fn }) => [sql<number>`sign(${LEAD})`.as('sign'), fn.countAll<number>().as('count')])
+    .select([MATCHES.won.as('wins'), MATCHES.lost.as('losses'), MATCHES.drawn.as('draws')])
     .where(matching(filter))
-    .groupBy('sign')
-    .execute();
-  const count = (sign: number): number => rows.find((row) => row.sign === sign)?.count ?? 0;
-  return { wins: count(1), losses: count(-1), draws: count(0) };
+    .executeTakeFirstOrThrow();
 }
 
 const hasText = sql`trim(note, char(9, 10, 13, 32)) <> ''`;

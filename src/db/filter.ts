@@ -2,8 +2,8 @@ import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kyse
 import { startOfDay } from '@/domain/days';
 import type { MatchFilter } from '@/domain/filter';
 import { nameKey } from '@/domain/names';
-import type { Side } from '@/domain/results';
-import type { Schema, TallyName } from './schema';
+import type { Schema } from './schema';
+import { hasGames, tallyFor } from './tallies';
 
 type Matches = ExpressionBuilder<Schema, 'matches'>;
 
@@ -31,15 +31,6 @@ function hasNote(search: string): Expression<SqlBool> {
   return sql`(
     +matches.rowid in (select rowid from matches where ${found})
     or +matches.id in (select matchId from games where ${found}))`;
-}
-
-export function tallyFor(firstPlayer: Side | undefined): TallyName {
-  if (firstPlayer === undefined) return 'games';
-  return firstPlayer === 'me' ? 'first' : 'second';
-}
-
-export function hasGames(tally: TallyName): Expression<SqlBool> {
-  return sql.raw(`${tally}Won + ${tally}Lost + ${tally}Drawn > 0`);
 }
 
 /** The one translation of a filter into SQL: `.where(matching(filter))` on `matches`. */

@@ -1,7 +1,7 @@
 import type { Standing } from '@/domain/event';
 import type { FinishedMatch, LoggedGame } from '@/domain/finished-match';
-import type { LifeEvent } from '@/domain/life';
 import { readStanding } from './events';
+import { readLog } from './life-events';
 import type { Db } from './schema';
 
 export interface MatchDetail extends FinishedMatch {
@@ -29,16 +29,6 @@ export async function readFinishedMatch(db: Db, id: string): Promise<FinishedMat
     .orderBy('key')
     .execute();
   return { ...match, bye: match.bye === 1, wentToTime: match.wentToTime === 1, games };
-}
-
-async function readLog(db: Db, gameKey: number): Promise<LifeEvent[]> {
-  const rows = await db
-    .selectFrom('lifeEvents')
-    .select(['seq', 'at', 'seat', 'delta', 'lifeAfter', 'undone'])
-    .where('gameKey', '=', gameKey)
-    .orderBy('seq')
-    .execute();
-  return rows.map((row) => ({ ...row, undone: row.undone === 1 }));
 }
 
 export async function readMatchDetail(db: Db, id: string): Promise<MatchDetail | null> {

@@ -22,3 +22,13 @@ export async function markUndone(db: Db, gameKey: number, events: LifeEvent[]): 
     .where('seq', 'in', seqs)
     .execute();
 }
+
+export async function readLog(db: Db, gameKey: number): Promise<LifeEvent[]> {
+  const rows = await db
+    .selectFrom('lifeEvents')
+    .select(['seq', 'at', 'seat', 'delta', 'lifeAfter', 'undone'])
+    .where('gameKey', '=', gameKey)
+    .orderBy('seq')
+    .execute();
+  return rows.map((row) => ({ ...row, undone: row.undone === 1 }));
+}

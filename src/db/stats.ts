@@ -12,14 +12,11 @@ import {
   type Pace,
 } from '@/domain/stats';
 import { spansCovering, trendUnit, type Span } from '@/domain/trend';
-import { hasGames, matching, tallyFor } from './filter';
+import { matching } from './filter';
 import type { Db, Schema } from './schema';
+import { count, hasGames, MATCHES, tallyFor } from './tallies';
 
 type Query<Tables extends keyof Schema> = SelectQueryBuilder<Schema, Tables, object>;
-
-function count(condition: string): RawBuilder<number> {
-  return sql.raw(`count(*) filter (where ${condition})`);
-}
 
 /** The games that the filter counts, as `wins`, `losses` and `draws`. */
 function gameSums(
@@ -65,9 +62,9 @@ async function readSpans(db: Db, filter: MatchFilter, spans: Span[]): Promise<Sp
     .where(sql<boolean>`startedAt >= span.value ->> 'start' and startedAt < span.value ->> 'end'`)
     .select(gameSums(filter, 'not bye'))
     .select([
-      count('not bye and gamesWon > gamesLost').as('matchesWon'),
-      count('not bye and gamesWon < gamesLost').as('matchesLost'),
-      count('not bye and gamesWon = gamesLost and gamesWon + gamesDrawn > 0').as('matchesDrawn'),
+      MATCHES.won.as('matchesWon'),
+      MATCHES.lost.as('matchesLost'),
+      MATCHES.drawn.as('matchesDrawn'),
       count('bye').as('byes'),
     ]);
   const columns = ['wins', 'losses', 'draws', 'matchesWon', 'matchesLost', 'matchesDrawn', 'byes'];

@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 import { isDay } from './days';
 import { MAX_LENGTH, type Range } from './limits';
-import { tidyName } from './names';
+import { nameKey, tidyName } from './names';
 import { storable } from './text';
 
 export type Problem =
@@ -32,6 +32,19 @@ export function nameField(max = MAX_LENGTH.name): v.GenericSchema<string, string
     v.transform((name) => tidyName(name) ?? ''),
     v.nonEmpty(problem({ kind: 'required' })),
     textField(max),
+  );
+}
+
+/** A name that none of `all` has. The one being edited may keep its own, even if it is shared. */
+export function freeNameField(
+  all: { name: string }[],
+  edited: { name: string } | null,
+): v.GenericSchema<string, string> {
+  const taken = new Set(all.map(({ name }) => nameKey(name)));
+  if (edited) taken.delete(nameKey(edited.name));
+  return v.pipe(
+    nameField(),
+    v.check((name) => !taken.has(nameKey(name)), problem({ kind: 'taken' })),
   );
 }
 

@@ -1,4 +1,4 @@
-import type { Hero } from './hero';
+import { findHero, type Hero } from './hero';
 
 /** With neither `oppHeroId` nor `oppClass`, it is my hero against anyone. Never both. */
 export interface Matchup {
@@ -89,18 +89,17 @@ export function openingDraft(
   heroes: Hero[],
   usualHeroId: string | null,
 ): GuideDraft {
-  const find = (id: string | null): Hero | undefined => heroes.find((hero) => hero.id === id);
   const isBlank = Object.values(address).every((part) => part === null);
   const input: GuideInput = draft?.input ?? {
     myHeroId: address.myHeroId ?? usualHeroId,
     scope: isBlank ? 'class' : scopeOf(address),
     oppHeroId: address.oppHeroId,
-    oppClass: address.oppClass ?? find(address.oppHeroId)?.classes[0] ?? null,
+    oppClass: address.oppClass ?? findHero(heroes, address.oppHeroId)?.classes[0] ?? null,
     text: guide?.text ?? '',
   };
   // A draft can outlive its guide and its heroes. Its text is then new text, for a new choice.
   const replaces = guide && (!draft || draft.guideId === guide.id);
-  const myHeroId = find(input.myHeroId)?.id ?? null;
-  const oppHeroId = find(input.oppHeroId)?.id ?? null;
+  const myHeroId = findHero(heroes, input.myHeroId)?.id ?? null;
+  const oppHeroId = findHero(heroes, input.oppHeroId)?.id ?? null;
   return { address, guideId: replaces ? guide.id : null, input: { ...input, myHeroId, oppHeroId } };
 }

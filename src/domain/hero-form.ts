@@ -1,8 +1,7 @@
 import * as v from 'valibot';
-import { nameField, numberField, optionalField, problem } from './fields';
+import { freeNameField, numberField, optionalField } from './fields';
 import { lifeIn, type Hero, type HeroDetails } from './hero';
 import { RANGE } from './limits';
-import { nameKey } from './names';
 
 export interface HeroInput {
   name: string;
@@ -29,22 +28,16 @@ export function heroInput(hero: Hero | null, formatIds: string[]): HeroInput {
   };
 }
 
-/** A hero may keep its name even when the catalog has since gained a hero of that name. */
 export function heroForm(
   edited: Hero | null,
   heroes: Hero[],
   formatIds: string[],
 ): v.GenericSchema<HeroInput, HeroDetails> {
-  const taken = new Set(heroes.map((hero) => nameKey(hero.name)));
-  if (edited) taken.delete(nameKey(edited.name));
   const life = optionalField(numberField(RANGE.heroLife));
 
   return v.pipe(
     v.object({
-      name: v.pipe(
-        nameField(),
-        v.check((name) => !taken.has(nameKey(name)), problem({ kind: 'taken' })),
-      ),
+      name: freeNameField(heroes, edited),
       firstClass: v.nullable(v.string()),
       secondClass: v.nullable(v.string()),
       life,

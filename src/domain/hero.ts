@@ -1,5 +1,5 @@
 import { search } from './search';
-import { fold } from './text';
+import { wordKey } from './text';
 
 export const HERO_CLASSES = [
   'Adjudicator',
@@ -34,6 +34,10 @@ export interface Hero {
 
 /** What the player enters for a custom hero. */
 export type HeroDetails = Pick<Hero, 'name' | 'classes' | 'lifeByFormat'>;
+
+export function findHero(heroes: Hero[], id: string | null | undefined): Hero | null {
+  return heroes.find((hero) => hero.id === id) ?? null;
+}
 
 export function isKnownClass(name: string): name is HeroClass {
   return (HERO_CLASSES as readonly string[]).includes(name);
@@ -84,6 +88,6 @@ export function groupHeroes(heroes: Hero[], recentIds: string[], formatId?: stri
 
 /** The catalog hero that a custom one seems to have stood in for. */
 export function catalogTwin(custom: Hero, heroes: Hero[]): Hero | null {
-  const plain = (hero: Hero): string => fold(hero.name).replace(/\s/g, '');
-  return heroes.find((hero) => hero.builtIn && plain(hero) === plain(custom)) ?? null;
+  const key = wordKey(custom.name);
+  return heroes.find((hero) => hero.builtIn && wordKey(hero.name) === key) ?? null;
 }

@@ -25,11 +25,21 @@ export function fold(text: string): string {
     .replace(/[\p{M}\p{P}]/gu, '');
 }
 
+/** What is left of a word when case, accents, punctuation and spacing do not count. */
+export function wordKey(text: string): string {
+  return fold(text).replace(/\s/g, '');
+}
+
+/** As `fold`, but punctuation parts words, and one space stands between them. */
+export function plainWords(text: string): string {
+  return fold(text.replace(/[\s\p{P}]+/gu, ' ')).trim();
+}
+
 /** A test for texts that hold every word of the query, whatever the case, accents and spacing. */
 export function matcher(query: string): (text: string) => boolean {
   const words = fold(query).split(/\s+/);
   return (text) => {
-    const squashed = fold(text).replace(/\s/g, '');
-    return words.every((word) => squashed.includes(word));
+    const key = wordKey(text);
+    return words.every((word) => key.includes(word));
   };
 }

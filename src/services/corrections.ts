@@ -3,6 +3,7 @@ import { readFinishedMatch } from '@/db/finished-match';
 import { insertGame, insertMatch, removeGame, updateGame, updateMatch } from '@/db/matches';
 import { flag, type Db } from '@/db/schema';
 import { assumedLife, movedTo, type MatchEntry } from '@/domain/finished-match';
+import { findHero } from '@/domain/hero';
 import { Refusal } from './refusal';
 import type { Services } from './services';
 import { write } from './write';
@@ -17,7 +18,7 @@ async function saveGames(
 ): Promise<void> {
   const { heroes } = live.getState();
   const startLife = (heroId: string | null): number =>
-    assumedLife(heroes.find((hero) => hero.id === heroId) ?? null, entry.formatId);
+    assumedLife(findHero(heroes, heroId), entry.formatId);
 
   for (const [index, { key, ...result }] of entry.games.entries()) {
     const game = { ...result, number: index + 1 };

@@ -1,7 +1,7 @@
 import { useStore } from 'zustand';
 import type { Snapshot } from '@/db/snapshot';
 import type { Format } from '@/domain/format';
-import type { Hero } from '@/domain/hero';
+import { findHero, type Hero } from '@/domain/hero';
 import { TABLE_KINDS, type TableKind } from '@/domain/table';
 import type { Timer } from '@/domain/timer';
 import type { AlertAccess } from '@/platform/alerts/contract';
@@ -19,7 +19,7 @@ export function useLive<Value>(select: (state: LiveState) => Value): Value {
 }
 
 export function useHero(id: string | null | undefined): Hero | null {
-  return useLive((state) => state.heroes.find((hero) => hero.id === id) ?? null);
+  return useLive((state) => findHero(state.heroes, id));
 }
 
 export function useFormat(id: string | null | undefined): Format | null {

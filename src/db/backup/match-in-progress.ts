@@ -1,5 +1,6 @@
 import type { CheckedRecord } from '@/domain/backup/records';
 import { assumedLife } from '@/domain/finished-match';
+import { findHero } from '@/domain/hero';
 import { SIDES } from '@/domain/results';
 import { pause } from '@/domain/timer';
 import { insertCounter } from '../counters';
@@ -22,7 +23,7 @@ async function openNextGame(db: Db, matchId: string, now: number): Promise<void>
     .where('id', '=', matchId)
     .executeTakeFirstOrThrow();
   const lifeOf = (heroId: string | null): number =>
-    assumedLife(heroes.find(({ id }) => id === heroId) ?? null, match.formatId);
+    assumedLife(findHero(heroes, heroId), match.formatId);
   await run(
     db,
     `INSERT INTO main.games (id, matchId, number, startLifeMe, startLifeOpp, startedAt)

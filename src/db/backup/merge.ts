@@ -1,4 +1,5 @@
 import type { ImportReport } from '@/domain/backup/report';
+import { rewriteGuide } from '../guides';
 import { removeMatch } from '../matches';
 import type { Db } from '../schema';
 import { setTable } from './match-in-progress';
@@ -122,7 +123,7 @@ export async function mergeStaged(db: Db, options: MergeOptions): Promise<Import
 
   const taken = report.guideConflicts.filter(({ id }) => takeGuideIds.includes(id));
   for (const { id, fileText: text } of taken) {
-    await db.updateTable('guides').set({ text, updatedAt: now }).where('id', '=', id).execute();
+    await rewriteGuide(db, id, { text, updatedAt: now });
   }
   return { ...report, guidesTaken: taken.length };
 }

@@ -4,7 +4,7 @@
  */
 import { fingerprint } from '@/domain/result-files/fingerprint';
 import type { Columns, Sheet } from '@/domain/result-files/sheet';
-import { wordKey } from '@/domain/result-files/words';
+import { wordKey } from '@/domain/text';
 import type { Db } from '../schema';
 import { readStored, store } from '../settings';
 

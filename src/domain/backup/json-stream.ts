@@ -1,6 +1,6 @@
 import { JSONParser, TokenType } from '@streamparser/json';
+import { isDeeperThan } from '../nesting';
 import { BadFile, FILE_LIMITS } from './bad-file';
-import { isDeeperThan } from './nesting';
 
 export interface JsonListener {
   /** A member of the root object has begun. */

@@ -1,7 +1,8 @@
 /** How players write results, rounds and the like, in English and German. */
 import { RANGE } from '../limits';
 import { matchOutcome, type Outcome, type Side } from '../results';
-import { vocabulary, wordKey } from './words';
+import { wordKey } from '../text';
+import { vocabulary } from './words';
 
 const resultWord = vocabulary({
   win: 'win, w, won, wins, victory, sieg, s, gewonnen, g, ✅, ✔, ✓',

@@ -1,8 +1,9 @@
 import type { Hero } from '../hero';
+import { wordKey } from '../text';
 import { readResult, readYesNo } from './cells';
 import { isDate, isTime } from './dates';
 import { cellOf, FIELDS, isBlank, type Columns, type Field, type SheetRow } from './sheet';
-import { vocabulary, wordKey, wordKeys } from './words';
+import { vocabulary, wordKeys } from './words';
 
 /** The same in every language. It marks a file as the app's own, whose ids are those of matches. */
 export const ID_HEADER = 'Life Counter ID';

@@ -1,7 +1,7 @@
 import { parse } from 'date-fns/parse';
 import { parseISO } from 'date-fns/parseISO';
 import { dayOf, type Day } from '../days';
-import { fold } from '../text';
+import { plainWords } from '../text';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -54,8 +54,7 @@ function firstFit(text: string, patterns: string[], reference: Date): Date | nul
 
 /** "Sa., 3. Okt. 2026" and "Oct 3rd, 2026" become "3 oct 2026" and "oct 3 2026". */
 function plainDay(text: string): string {
-  return fold(text.replace(/[\s\p{P}]+/gu, ' '))
-    .trim()
+  return plainWords(text)
     .replace(WEEKDAY, '')
     .replace(/(\d)(st|nd|rd|th)\b/, '$1')
     .replace(/([a-z]{3})[a-z]*/, (_, month: string) => GERMAN_MONTHS[month] ?? month)

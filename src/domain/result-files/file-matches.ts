@@ -2,10 +2,11 @@ import { startOfDay } from '../days';
 import type { EventDetails } from '../event';
 import { clamp, RANGE } from '../limits';
 import { nameKey } from '../names';
+import { wordKey } from '../text';
 import { fingerprint } from './fingerprint';
 import type { ResultRow } from './read-rows';
 import type { Sheet } from './sheet';
-import { remembering, wordKey } from './words';
+import { remembering } from './words';
 
 /** A match of the file, with its final id, time and round. */
 export interface FileMatch extends Omit<ResultRow, 'round' | 'at'> {

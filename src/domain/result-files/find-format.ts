@@ -1,7 +1,7 @@
 import type { Format } from '../format';
 import { nameKey } from '../names';
-import { fold } from '../text';
-import { vocabulary, wordKey } from './words';
+import { plainWords, wordKey } from '../text';
+import { vocabulary } from './words';
 
 const abbreviated = vocabulary({
   'classic-constructed': 'cc, classic, constructed, classic const',
@@ -29,10 +29,11 @@ export function findTypedFormat(formats: Format[], name: string): Format | undef
 
 /** The one format that an event's name mentions, as in "Friday Armory (Blitz)". */
 export function formatInTitle(formats: Format[], title: string): Format | undefined {
-  const words = ` ${fold(title.replace(/[\s\p{P}]+/gu, ' '))} `;
+  const words = ` ${plainWords(title)} `;
   const mentioned = formats.filter(
     ({ id, name }) =>
-      words.includes(` ${fold(name)} `) || (id === 'classic-constructed' && words.includes(' cc ')),
+      words.includes(` ${plainWords(name)} `) ||
+      (id === 'classic-constructed' && words.includes(' cc ')),
   );
   return mentioned.length === 1 ? mentioned[0] : undefined;
 }

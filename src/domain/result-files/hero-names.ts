@@ -1,8 +1,9 @@
 import { lifeIn, searchHeroes, type Hero } from '../hero';
 import { nameKey } from '../names';
+import { wordKey } from '../text';
 import { fingerprint } from './fingerprint';
 import { isTyped, type Sheet } from './sheet';
-import { remembering, wordKey } from './words';
+import { remembering } from './words';
 
 /** A hero on the device, a new custom hero of that name, or the unknown hero. */
 export type HeroAnswer = { heroId: string } | 'new' | 'unknown';

@@ -1,11 +1,11 @@
 import Papa from 'papaparse';
 import type { Hero } from '../hero';
+import { wordKey } from '../text';
 import { fieldOfHeader, guessColumns } from './columns';
 import { isDate } from './dates';
 import { unguard } from './formula-guard';
 import { FileRefusal, refuseAbove } from './refusal';
 import { isBlank, type Sheet, type SheetRow } from './sheet';
-import { wordKey } from './words';
 
 const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
 const PREVIEW = { rows: 40, characters: 100_000, cells: 100 };

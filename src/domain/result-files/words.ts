@@ -1,9 +1,4 @@
-import { fold } from '../text';
-
-/** What is left of a word when case, accents, punctuation and spacing do not count. */
-export function wordKey(text: string): string {
-  return fold(text).replace(/\s/g, '');
-}
+import { wordKey } from '../text';
 
 /** The keys of comma-separated spellings. */
 export function wordKeys(spellings: string): string[] {

@@ -1,3 +1,4 @@
+import type { OnProgress } from '@/db/backup/run';
 import { saveColumns } from '@/db/result-files/saved-columns';
 import type { ImportReport } from '@/domain/backup/report';
 import type { Plan } from '@/domain/result-files/plan';
@@ -10,7 +11,7 @@ export async function mergeResults(
   services: Services,
   sheet: Sheet,
   { records, alreadyHere }: Plan,
-  onProgress?: (done: number) => void,
+  onProgress?: OnProgress,
 ): Promise<ImportReport> {
   const report = await mergeRecords(services, records, onProgress);
   // The matches are in, whatever becomes of this.
