@@ -1,6 +1,6 @@
 /** What a phone holds, without the keys and times that a test cannot foresee. */
 import type { Page } from '@playwright/test';
-import { storedFiles, storedRows } from '../support/stored';
+import { storedRows } from '../support/stored';
 import { expect } from '../support/test';
 
 interface Change {
@@ -101,8 +101,9 @@ async function matchesInSafetyCopy(page: Page, settings) {
   const status = settings.find(({ key }) => key === 'backupStatus');
   const name = status && JSON.parse(status.value).safetyCopy?.name;
   if (!name) return null;
-  const copy = (await storedFiles(page, 'kept')).get(name);
-  return JSON.parse(String(copy)).matches.length;
+  const copy = await page.evaluate(async (path) => (await caches.match(path))?.text(), `/${name}`);
+  expect(copy, 'The safety copy that Settings offers is there').toBeDefined();
+  return JSON.parse(copy!).matches.length;
 }
 
 export async function storedStory(page: Page): Promise<Story> {

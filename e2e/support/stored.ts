@@ -11,28 +11,27 @@ import { expect } from './test';
 const POOL = 'expo-sqlite';
 const HEADER_BYTES = 4096;
 
-/** The files in a folder of the page's private file system, by name. */
-export async function storedFiles(page: Page, folderName: string) {
-  let encoded: [string, string][] = [];
+async function poolFiles(page: Page) {
+  let encoded: string[] = [];
   // A running timer may write a file while it is being read, which fails the read.
   await expect(async () => {
     encoded = await page.evaluate(async (name) => {
       const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle(name);
-      const files: [string, string][] = [];
+      const files: string[] = [];
       for await (const handle of folder.values()) {
-        files.push([handle.name, (await (await handle.getFile()).bytes()).toBase64()]);
+        files.push((await (await handle.getFile()).bytes()).toBase64());
       }
       return files;
-    }, folderName);
+    }, POOL);
   }).toPass({ timeout: 20_000 });
-  return new Map(encoded.map(([name, base64]) => [name, Buffer.from(base64, 'base64')]));
+  return encoded.map((base64) => Buffer.from(base64, 'base64'));
 }
 
 /** Every row of every table. Fails unless the database passes SQLite's own checks. */
 export async function storedRows(page: Page) {
-  const pool = await storedFiles(page, POOL);
+  const pool = await poolFiles(page);
   const folder = mkdtempSync(join(tmpdir(), 'life-counter-'));
-  for (const bytes of pool.values()) {
+  for (const bytes of pool) {
     const path = bytes.toString('utf8', 0, bytes.indexOf(0));
     if (path) writeFileSync(join(folder, basename(path)), bytes.subarray(HEADER_BYTES));
   }
