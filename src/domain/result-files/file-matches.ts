@@ -44,6 +44,37 @@ function addLaterRow(match: Gathered, row: ResultRow): void {
   match.wentToTime ||= row.wentToTime ?? match.wentToTime;
 }
 
+interface PairedRow {
+  row: ResultRow;
+  event: string | null;
+  /** All that the rows of one match have in common. */
+  pairing: string;
+  /** Of its game, if the sheet numbers them. */
+  number: number;
+}
+
+function paired(rows: ResultRow[]): PairedRow[] {
+  const word = remembering(wordKey);
+  const person = remembering(nameKey);
+  return rows.map((row) => {
+    const event = row.event && eventKey(row.event);
+    const names = [row.myHero, row.oppHero, row.format].map((name) => word(name ?? ''));
+    const round = row.round && `${row.round.playoff ? 'P' : ''}${row.round.number}`;
+    const pairing = JSON.stringify([row.day, event, round, person(row.oppName ?? ''), names]);
+    return { row, event, pairing, number: row.games[0]?.number ?? NaN };
+  });
+}
+
+/** A sheet in which a pairing's games mostly count down has its newest row on top. */
+function inOrderOfPlay(rows: PairedRow[]): PairedRow[] {
+  const count = (step: number): number =>
+    rows.filter(({ pairing, number }, index) => {
+      const above = rows[index - 1];
+      return above?.pairing === pairing && above.number + step === number;
+    }).length;
+  return count(-1) > count(1) ? [...rows].reverse() : rows;
+}
+
 /**
  * Joins the rows of one match, and gives it an id. Without one in the file, the id comes from what
  * the row says and from its number among equal rows. Spelling, notes and the player's answers in
@@ -52,18 +83,10 @@ function addLaterRow(match: Gathered, row: ResultRow): void {
 function gather(rows: ResultRow[], source: Sheet['source']): Gathered[] {
   const matches = new Map<string, Gathered>();
   const occurrence = counter();
-  const word = remembering(wordKey);
-  const person = remembering(nameKey);
   let previous: { pairing: string; match: Gathered } | undefined;
 
-  for (const row of rows) {
-    const event = row.event && eventKey(row.event);
-    const names = [row.myHero, row.oppHero, row.format].map((name) => word(name ?? ''));
-    const round = row.round && `${row.round.playoff ? 'P' : ''}${row.round.number}`;
-    const pairing = JSON.stringify([row.day, event, round, person(row.oppName ?? ''), names]);
-
+  for (const { row, event, pairing, number } of inOrderOfPlay(paired(rows))) {
     const givenId = row.givenId && (source === 'own' ? row.givenId : `${source}-${row.givenId}`);
-    const number = row.games[0]?.number;
     const isNextGame = previous?.pairing === pairing && number === previous.match.games.length + 1;
     const begun = givenId ? matches.get(givenId) : isNextGame && previous?.match;
 

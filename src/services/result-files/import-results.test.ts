@@ -258,6 +258,21 @@ describe('rows', () => {
     ).toBe('bc');
   });
 
+  test.each([
+    [
+      ['1,W', '2,L', '3,W', '1,L', '2,L'],
+      ['2-1', '0-2'],
+    ],
+    [
+      ['1,W', '2,W', '1,L', '2,L', '3,L'],
+      ['2-0', '0-3'],
+    ],
+  ])('games with the newest on top are the same matches: %j', async (rows, records) => {
+    const text = ['Game,Result,Date', ...rows.reverse().map((row) => `${row},2026-10-03`)];
+    await importResults(services, text.join('\n'));
+    expect((await oldestFirst()).map(recordText)).toEqual(records);
+  });
+
   test('what a later game’s row says of the match is kept', async () => {
     const text = `Date,Game,Result,Game note,Match note,Went to time
       2026-10-03,1,W,Fast,Feature table,No
