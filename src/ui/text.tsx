@@ -34,11 +34,16 @@ function scalable(points: number, grow: number): number {
   return Platform.OS === 'web' ? (css as unknown as number) : points;
 }
 
+function sizeOf(variant: Variant, grow: number): TextStyle {
+  const { size, line } = SCALE[variant];
+  return { fontSize: scalable(size, grow), lineHeight: scalable(line, grow) };
+}
+
 export const TYPE = StyleSheet.create(
   Object.fromEntries(
-    Object.entries(SCALE).map(([variant, { size, line, grow, style }]) => [
+    Object.entries(SCALE).map(([variant, { grow, style }]) => [
       variant,
-      { ...style, fontSize: scalable(size, grow), lineHeight: scalable(line, grow) },
+      { ...style, ...sizeOf(variant as Variant, grow) },
     ]),
   ) as Record<Variant, TextStyle>,
 );
@@ -56,6 +61,7 @@ export function Text({
   tone = 'text',
   centered,
   level,
+  maxFontSizeMultiplier: grow,
   style,
   ...props
 }: TextProps): ReactNode {
@@ -63,10 +69,11 @@ export function Text({
   const heading = level && { role: 'heading' as const, 'aria-level': level };
   return (
     <NativeText
-      maxFontSizeMultiplier={SCALE[variant].grow}
+      maxFontSizeMultiplier={grow ?? SCALE[variant].grow}
       // A browser would right-align a whole row for a name in Arabic or Hebrew.
       style={[
         TYPE[variant],
+        !!grow && sizeOf(variant, grow),
         { color: colors[tone], textAlign: centered ? 'center' : 'left' },
         style,
       ]}
