@@ -5,6 +5,7 @@ import { Slant } from './slant';
 import { Stack } from './stack';
 import { Text } from './text';
 import { SPACE, useColors } from './theme';
+import { useRoom } from './use-room';
 
 interface Props {
   icon: Glyph;
@@ -19,11 +20,14 @@ interface Props {
 
 export function EmptyState({ icon, title, message, children, level, testID }: Props): ReactNode {
   const colors = useColors();
+  const hasPicture = useRoom() !== 'low';
   return (
     <Stack gap="m" testID={testID} style={styles.empty}>
-      <Slant width={84} height={68} color={colors.raised}>
-        <Icon glyph={icon} size={32} tone="accentInk" />
-      </Slant>
+      {hasPicture && (
+        <Slant width={84} height={68} color={colors.raised}>
+          <Icon glyph={icon} size={32} tone="accentInk" />
+        </Slant>
+      )}
       <Text variant="heading" level={level} centered>
         {title}
       </Text>

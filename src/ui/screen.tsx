@@ -9,6 +9,7 @@ import { Scroller } from './scroller';
 import { Stack } from './stack';
 import { Text } from './text';
 import { SIZE, SPACE, themed } from './theme';
+import { useRoom } from './use-room';
 
 interface Props {
   title: string;
@@ -19,7 +20,10 @@ interface Props {
   onBack?: () => void;
   /** Icon buttons beside the title. */
   actions?: ReactNode;
-  /** The main action. It stays under the thumb, and above the keyboard. */
+  /**
+   * The main action. It stays under the thumb, and above the keyboard. On a large screen it
+   * follows a short form, which would otherwise end half a screen above it.
+   */
   footer?: ReactNode;
   /** False when the content is a list that scrolls by itself. */
   scroll?: boolean;
@@ -33,6 +37,8 @@ export function Screen(props: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const goBack = useGoBack();
+  const room = useRoom();
+  const footerFollows = room === 'large' && !tab && !!footer;
   const { top, bottom, left, right } = useSafeAreaInsets();
   const safe = { paddingTop: top, paddingLeft: left, paddingRight: right };
 
@@ -43,7 +49,15 @@ export function Screen(props: Props): ReactNode {
       style={[styles.screen, safe, !tab && { paddingBottom: bottom }]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <View style={[styles.header, !tab && styles.headerWithBack]}>
+        <View
+          style={[
+            styles.header,
+            !tab && styles.headerWithBack,
+            !!subtitle && styles.headerWithSubtitle,
+            room === 'low' && styles.lowHeader,
+            room === 'large' && styles.largeHeader,
+          ]}
+        >
           {!tab && (
             <IconButton
               testID="back"
@@ -57,7 +71,7 @@ export function Screen(props: Props): ReactNode {
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="caption" tone="muted" numberOfLines={2}>
+              <Text variant="caption" tone="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
                 {subtitle}
               </Text>
             ) : null}
@@ -65,11 +79,15 @@ export function Screen(props: Props): ReactNode {
           {actions}
         </View>
         {scroll ? (
-          <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
+          <Scroller style={footerFollows && styles.snug} contentContainerStyle={styles.content}>
+            {children}
+          </Scroller>
         ) : (
           <Stack grow>{children}</Stack>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={[styles.footer, room === 'low' && styles.lowFooter]}>{footer}</View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );
@@ -88,6 +106,10 @@ const useStyles = themed((colors) => ({
     paddingRight: SPACE.s,
   },
   headerWithBack: { paddingLeft: SPACE.xs },
+  headerWithSubtitle: { paddingBottom: SPACE.m },
+  lowHeader: { minHeight: SIZE.button, paddingTop: SPACE.xs, paddingBottom: SPACE.xs },
+  largeHeader: { paddingTop: SPACE.xl, paddingBottom: SPACE.l },
+  snug: { flexGrow: 0 },
   content: { flexGrow: 1, gap: SPACE.xl, paddingTop: SPACE.xs, paddingBottom: SPACE.xl },
   footer: {
     gap: SPACE.s,
@@ -96,4 +118,5 @@ const useStyles = themed((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.rule,
   },
+  lowFooter: { paddingVertical: SPACE.xs },
 }));

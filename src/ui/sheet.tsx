@@ -11,6 +11,7 @@ import { Scroller } from './scroller';
 import { Inline, Stack } from './stack';
 import { Text } from './text';
 import { RADIUS, SchemeContext, SPACE, themed, useScheme } from './theme';
+import { useRoom } from './use-room';
 
 interface Props {
   title: string;
@@ -23,7 +24,7 @@ interface Props {
   testID?: string;
 }
 
-/** Open for as long as it is rendered and its screen is in front. */
+/** Open for as long as it is rendered and its screen is in front. A large screen centres it. */
 export function Sheet(props: Props): ReactNode {
   const scheme = useScheme();
   if (!useIsFocused()) return null;
@@ -55,6 +56,8 @@ function Panel({ title, onClose, tall, footer, children, testID }: Props): React
   const translateY = useEntrance();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const side = Math.max(left, right);
+  const room = useRoom();
+  const floats = room === 'large';
 
   return (
     // The keyboard covers the home bar, so it may cover the room that is left for that bar too.
@@ -62,7 +65,11 @@ function Panel({ title, onClose, tall, footer, children, testID }: Props): React
       <Backdrop onPress={onClose} />
       <View
         pointerEvents="box-none"
-        style={[styles.frame, { paddingTop: top + SPACE.l, paddingHorizontal: side }]}
+        style={[
+          styles.frame,
+          { paddingTop: top + SPACE.l, paddingHorizontal: side },
+          floats && [styles.centred, { paddingBottom: bottom + SPACE.l }],
+        ]}
       >
         <Animated.View
           testID={testID}
@@ -72,10 +79,12 @@ function Panel({ title, onClose, tall, footer, children, testID }: Props): React
           style={[
             styles.panel,
             tall && styles.tall,
-            { paddingBottom: bottom, outlineWidth: 0, transform: [{ translateY }] },
+            room !== 'phone' && styles.edged,
+            floats ? styles.floating : { paddingBottom: bottom },
+            { outlineWidth: 0, transform: [{ translateY }] },
           ]}
         >
-          <Inline style={styles.header}>
+          <Inline style={[styles.header, room === 'low' && styles.lowHeader]}>
             <Text variant="title" level={2} numberOfLines={2} style={styles.title}>
               {title}
             </Text>
@@ -106,8 +115,18 @@ const useStyles = themed((colors) => ({
     borderColor: colors.rule,
     backgroundColor: colors.ground,
   },
+  centred: { justifyContent: 'center' },
+  edged: { borderLeftWidth: 1, borderRightWidth: 1 },
+  floating: {
+    maxHeight: 820,
+    overflow: 'hidden',
+    paddingBottom: SPACE.xs,
+    borderBottomWidth: 1,
+    borderRadius: RADIUS.sheet,
+  },
   tall: { flex: 1 },
   header: { paddingLeft: SPACE.l, paddingRight: SPACE.xs, paddingVertical: SPACE.m },
+  lowHeader: { paddingVertical: SPACE.xs },
   title: { flex: 1 },
   content: { gap: SPACE.l, paddingBottom: SPACE.l },
   footer: { gap: SPACE.s, paddingHorizontal: SPACE.l, paddingTop: SPACE.s, paddingBottom: SPACE.m },

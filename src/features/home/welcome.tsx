@@ -11,6 +11,7 @@ import { Slant } from '@/ui/slant';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { SPACE } from '@/ui/theme';
+import { useRoom } from '@/ui/use-room';
 import { EventsRow } from './event-card';
 
 const LINE_UP = ['Guardian', 'Ninja', 'Warrior', 'Brute', 'Runeblade'].map(classLook);
@@ -18,18 +19,21 @@ const LINE_UP = ['Guardian', 'Ninja', 'Warrior', 'Brute', 'Runeblade'].map(class
 /** Home before the first match: what the two buttons below do, and what else there is. */
 export function Welcome(): ReactNode {
   const { t } = useTranslation();
+  const hasPicture = useRoom() !== 'low';
   return (
     <>
       <Stack inset gap="m" testID="welcome" style={styles.intro}>
-        <View style={styles.lineUp}>
-          {LINE_UP.map(({ color, glyph }) => (
-            <View key={color} style={styles.plate}>
-              <Slant width={72} height={120} color={color}>
-                <Icon glyph={glyph} size={30} tone="onFill" />
-              </Slant>
-            </View>
-          ))}
-        </View>
+        {hasPicture && (
+          <View style={styles.lineUp}>
+            {LINE_UP.map(({ color, glyph }) => (
+              <View key={color} style={styles.plate}>
+                <Slant width={72} height={120} color={color}>
+                  <Icon glyph={glyph} size={30} tone="onFill" />
+                </Slant>
+              </View>
+            ))}
+          </View>
+        )}
         <Text variant="title" level={2} centered>
           {t('home.welcomeTitle')}
         </Text>

@@ -10,11 +10,15 @@ import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { RADIUS, SIZE, themed } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { useRoom } from '@/ui/use-room';
 import { useLife } from '../panel/face';
 import { SeatField } from './seat-field';
 import type { TableSheetProps } from './sheet-props';
 
-const ROWS = ['123', '456', '789'];
+const ERASE = '<';
+const GAP = ' ';
+const ROWS = ['123', '456', '789', `${GAP}0${ERASE}`];
+const LOW_ROWS = [`12345${GAP}`, `67890${ERASE}`];
 const MAX_DIGITS = 3;
 
 /** Enters any amount as one change. */
@@ -26,12 +30,29 @@ export function KeypadSheet({ kind, onClose }: TableSheetProps): ReactNode {
   const [typed, setTyped] = useState('');
   const life = useLife(kind, seat);
   const amount = Number(typed);
+  const rows = useRoom() === 'low' ? LOW_ROWS : ROWS;
 
   async function apply(change: Parameters<typeof changeLife>[3]): Promise<void> {
     if (await run((services) => changeLife(services, kind, seat, change))) onClose();
   }
 
-  const key = (digit: string): ReactNode => (
+  function key(sign: string): ReactNode {
+    if (sign === GAP) return <Stack key={sign} grow />;
+    return sign === ERASE ? erase : digitKey(sign);
+  }
+
+  const erase = (
+    <IconButton
+      key={ERASE}
+      label={t('keypad.erase')}
+      icon={Delete}
+      repeats
+      style={styles.erase}
+      onPress={() => setTyped((text) => text.slice(0, -1))}
+    />
+  );
+
+  const digitKey = (digit: string): ReactNode => (
     <Touchable
       key={digit}
       testID={`key-${digit}`}
@@ -92,20 +113,9 @@ export function KeypadSheet({ kind, onClose }: TableSheetProps): ReactNode {
             {amount}
           </Text>
         </Inline>
-        {ROWS.map((digits) => (
-          <Inline key={digits}>{[...digits].map(key)}</Inline>
+        {rows.map((signs) => (
+          <Inline key={signs}>{[...signs].map(key)}</Inline>
         ))}
-        <Inline>
-          <Stack grow />
-          {key('0')}
-          <IconButton
-            label={t('keypad.erase')}
-            icon={Delete}
-            repeats
-            style={styles.erase}
-            onPress={() => setTyped((text) => text.slice(0, -1))}
-          />
-        </Inline>
       </Stack>
     </Sheet>
   );

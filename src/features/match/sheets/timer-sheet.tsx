@@ -18,6 +18,7 @@ import { Field } from '@/ui/field';
 import { Sheet } from '@/ui/sheet';
 import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useRoom } from '@/ui/use-room';
 import type { TableSheetProps } from './sheet-props';
 
 const EXTENSIONS = [-1, 1, 3, 5];
@@ -31,6 +32,8 @@ export function TimerSheet({ kind, onClose }: TableSheetProps): ReactNode {
   const { t } = useTranslation();
   const run = useCommand();
   const confirm = useConfirm();
+  const isLow = useRoom() === 'low';
+  const Head = isLow ? Inline : Stack;
   const isTimed = useLive(({ timers }) => timers[kind] !== null);
   const isInUse = useLive(({ timers }) => timers[kind] !== null && !isUntouched(timers[kind]));
   const { control, handleSubmit } = useForm({
@@ -70,28 +73,30 @@ export function TimerSheet({ kind, onClose }: TableSheetProps): ReactNode {
 
   return (
     <Sheet title={t('table.timer')} onClose={onClose} footer={footer}>
-      <Stack inset gap="l">
+      <Stack inset gap={isLow ? 's' : 'l'}>
         {isTimed ? (
-          <>
+          <Head gap="l">
             <RoundClock kind={kind} variant="display" centered />
-            <Field label={t('timerSheet.extend')}>
-              <Inline wrap>
-                {EXTENSIONS.map((minutes) => (
-                  <Button
-                    key={minutes}
-                    grow
-                    repeats
-                    testID={`timer-extend-${minutes}`}
-                    label={signed(minutes)}
-                    aria-label={t('terms.minutes', { minutes: signed(minutes) })}
-                    onPress={() =>
-                      run((services) => extendTimer(services, kind, minutes * MINUTE_MS))
-                    }
-                  />
-                ))}
-              </Inline>
-            </Field>
-          </>
+            <Stack grow={isLow}>
+              <Field label={t('timerSheet.extend')}>
+                <Inline wrap>
+                  {EXTENSIONS.map((minutes) => (
+                    <Button
+                      key={minutes}
+                      grow
+                      repeats
+                      testID={`timer-extend-${minutes}`}
+                      label={signed(minutes)}
+                      aria-label={t('terms.minutes', { minutes: signed(minutes) })}
+                      onPress={() =>
+                        run((services) => extendTimer(services, kind, minutes * MINUTE_MS))
+                      }
+                    />
+                  ))}
+                </Inline>
+              </Field>
+            </Stack>
+          </Head>
         ) : (
           <Text tone="muted">{t('timerSheet.isUntimed')}</Text>
         )}
