@@ -13,9 +13,6 @@ import { useKeys } from './use-keys';
 
 const GAP = 6;
 
-/** From this width the bar fits on one line. */
-const WIDE = 560;
-
 interface Props extends BarProps {
   /** For screen readers. */
   title: string;
@@ -57,7 +54,7 @@ export function Table({ title, children, ...bar }: Props): ReactNode {
             {title}
           </Text>
           {above.map(row)}
-          <Bar {...bar} wide={width >= WIDE} />
+          <Bar {...bar} width={width - safe.paddingLeft - safe.paddingRight} />
           {below.map(row)}
         </View>
         {children}

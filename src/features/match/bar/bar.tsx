@@ -30,14 +30,21 @@ const TOOLS = [
   ['dice', Dices],
 ] as const;
 
+/** From this width the bar fits on one line. */
+const WIDE = 548;
+/** With less than this for the timer and Undo, +00:30 needs smaller figures. */
+const TIGHT = 340;
+
 /** Crosses the table between the players, within reach of all of them. */
-export function Bar({ kind, tool, onOpen, onEnd, wide }: BarProps & { wide: boolean }): ReactNode {
+export function Bar({ kind, tool, onOpen, onEnd, width }: BarProps & { width: number }): ReactNode {
   const { t } = useTranslation();
+  const wide = width >= WIDE;
+  const tight = (wide ? width / 2 : width) < TIGHT;
   return (
     <View style={styles.bar}>
       <View style={wide ? styles.oneLine : styles.twoLines}>
         <View style={[styles.line, wide && styles.half]}>
-          <TimerControls kind={kind} onAdjust={() => onOpen('timer')} />
+          <TimerControls kind={kind} tight={tight} onAdjust={() => onOpen('timer')} />
           <UndoButton kind={kind} />
         </View>
         <View style={[styles.line, styles.tools, wide && styles.half]}>
@@ -71,7 +78,7 @@ export function Bar({ kind, tool, onOpen, onEnd, wide }: BarProps & { wide: bool
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: SPACE.xs },
+  bar: { width: '100%', maxWidth: 900, alignSelf: 'center', gap: SPACE.xs },
   oneLine: { flexDirection: 'row', gap: SPACE.m },
   twoLines: { gap: 2 },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },

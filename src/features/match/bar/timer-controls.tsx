@@ -19,11 +19,12 @@ import { Touchable } from '@/ui/touchable';
 
 interface Props {
   kind: TableKind;
+  tight: boolean;
   onAdjust: () => void;
 }
 
 /** The round timer: amber from five minutes, red at time, and flashing while the alarm rings. */
-export function TimerControls({ kind, onAdjust }: Props): ReactNode {
+export function TimerControls({ kind, tight, onAdjust }: Props): ReactNode {
   const { t } = useTranslation();
   const run = useCommand();
   const colors = useColors();
@@ -45,20 +46,25 @@ export function TimerControls({ kind, onAdjust }: Props): ReactNode {
         <Touchable
           testID="timer-adjust"
           accessibilityHint={t('table.adjustTimer')}
-          style={styles.clocks}
+          style={[styles.clocks, tight && styles.tightClocks]}
           onPress={onAdjust}
         >
           {phase ? (
             <>
               <View aria-hidden style={styles.copy}>
-                <RoundClock kind={kind} tone={ink} maxFontSizeMultiplier={1} style={styles.small} />
+                <RoundClock
+                  kind={kind}
+                  tone={ink}
+                  maxFontSizeMultiplier={1}
+                  style={[styles.small, tight && styles.tightSmall]}
+                />
               </View>
               <RoundClock
                 kind={kind}
                 testID="timer"
                 tone={ink}
                 maxFontSizeMultiplier={1}
-                style={styles.large}
+                style={[styles.large, tight && styles.tightLarge]}
               />
             </>
           ) : (
@@ -116,6 +122,9 @@ const styles = StyleSheet.create({
   copy: { transform: [{ rotate: '180deg' }] },
   small: { fontSize: 20, lineHeight: 24 },
   large: { flexGrow: 1, textAlign: 'right', fontSize: 38, lineHeight: 46 },
+  tightClocks: { gap: SPACE.xs, paddingHorizontal: SPACE.s },
+  tightSmall: { fontSize: 16 },
+  tightLarge: { fontSize: 30 },
   untimed: { flexShrink: 1 },
   toggle: { width: SIZE.button, height: SIZE.button, outlineOffset: -3 },
   reminder: { paddingHorizontal: SPACE.s, paddingBottom: SPACE.xs },
