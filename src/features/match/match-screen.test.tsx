@@ -187,3 +187,13 @@ describe('what is drawn again', () => {
     expect(await drawnBy(() => pass(phone, MINUTE_MS))).toEqual([]);
   });
 });
+
+test('each panel says how it works until its player has used it', async () => {
+  await atTable();
+  const hints = () => screen.queryAllByTestId('first-hint', { includeHiddenElements: true });
+  expect(hints()).toHaveLength(2);
+  await pressZone('life-me-minus');
+  expect(hints()).toHaveLength(1);
+  await pressZone('life-opp-minus');
+  expect(hints()).toHaveLength(0);
+});

@@ -1,8 +1,11 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCommand } from '@/components/use-command';
 import type { Counter } from '@/domain/table';
 import { changeCounter } from '@/services/counters';
+import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { SIZE, SPACE, TABLE } from '@/ui/theme';
 import { Zone } from './zone';
@@ -31,9 +34,7 @@ function SmallCounter({ counter: { key, name, value } }: { counter: Counter }): 
       <Zone scrolls testID="counter-minus" subject={name} sign={-1} onChange={change} />
       <Zone scrolls testID="counter-plus" subject={name} sign={1} onChange={change} />
       <View pointerEvents="none" style={styles.face}>
-        <Text aria-hidden variant="heading" tone="onFill" maxFontSizeMultiplier={1}>
-          −
-        </Text>
+        <Icon glyph={Minus} size={16} tone="onFill" />
         <View role="status" aria-live="polite" accessible style={styles.reading}>
           <Text variant="micro" tone="onFill" numberOfLines={1}>
             {name}
@@ -42,9 +43,7 @@ function SmallCounter({ counter: { key, name, value } }: { counter: Counter }): 
             {value}
           </Text>
         </View>
-        <Text aria-hidden variant="heading" tone="onFill" maxFontSizeMultiplier={1}>
-          +
-        </Text>
+        <Icon glyph={Plus} size={16} tone="onFill" />
       </View>
     </View>
   );
@@ -64,7 +63,7 @@ const styles = StyleSheet.create({
     inset: 0,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: SPACE.m,
+    paddingHorizontal: SPACE.s,
   },
   reading: { flex: 1, alignItems: 'center' },
 });

@@ -12,6 +12,7 @@ import { Text } from '@/ui/text';
 import { RADIUS, SPACE, TABLE } from '@/ui/theme';
 import { Bubble } from './bubble';
 import { Digits, shownLife } from './digits';
+import { FirstHint } from './first-hint';
 
 interface Props {
   kind: TableKind;
@@ -23,6 +24,9 @@ interface Props {
   height: number;
   testID: string;
 }
+
+/** On a narrower panel the hint would run into the small copy of the total. */
+const HINT_WIDTH = 260;
 
 export function useLife(kind: TableKind, seat: number): number {
   return useLive((state) => state.tables[kind]?.seats[seat]?.life ?? 0);
@@ -52,6 +56,7 @@ export function Face({ kind, seat, name, caption, width, height, testID }: Props
         <Digits testID={testID} life={life} size={size} />
       </View>
       <View aria-hidden style={[styles.margin, styles.far, { height: margin + SPACE.xs }]}>
+        {width >= HINT_WIDTH && <FirstHint kind={kind} seat={seat} />}
         <Bubble kind={kind} seat={seat} size={Math.round(margin * 0.62)} />
         <View testID={`${testID}-copy`} style={[styles.copy, { left: margin * 0.24 }]}>
           <Digits life={life} size={Math.round(Math.max(16, margin * 0.56))} />
