@@ -23,11 +23,13 @@ export function EventRecord({ rounds }: { rounds: MatchSummary[] }): ReactNode {
         <Text variant="label" tone="muted">
           {t('events.record')}
         </Text>
-        <Inline wrap style={styles.marks}>
-          {rounds.slice(-MOST_MARKS).map((match) => (
-            <OutcomeMark key={match.id} outcome={matchOutcome(match)} size={24} />
-          ))}
-        </Inline>
+        {rounds.length > 0 && (
+          <Inline wrap style={styles.marks}>
+            {rounds.slice(-MOST_MARKS).map((match) => (
+              <OutcomeMark key={match.id} outcome={matchOutcome(match)} size={24} />
+            ))}
+          </Inline>
+        )}
       </Stack>
     </Inline>
   );

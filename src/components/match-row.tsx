@@ -14,6 +14,7 @@ import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
+import { classLook } from './class-look';
 import { HeroMark } from './hero-mark';
 import { useHeroText } from './hero-text';
 import { OutcomeMark } from './outcome';
@@ -24,13 +25,10 @@ interface Props {
   omit?: 'date' | 'event';
 }
 
-const MARK = 30;
-
-/** As wide as the two heroes whose place it takes. */
 function ByeMark(): ReactNode {
   return (
-    <Slant width={70} height={MARK} color={useColors().raised}>
-      <Icon glyph={Coffee} size={17} tone="muted" />
+    <Slant width={41} height={36} color={useColors().raised}>
+      <Icon glyph={Coffee} size={20} tone="muted" />
     </Slant>
   );
 }
@@ -48,9 +46,8 @@ export const MatchRow = memo(function MatchRow({ match, omit }: Props): ReactNod
 
   const rival = theirs?.name ?? match.oppName ?? heroText.name(null);
   const title = match.bye ? t('terms.bye') : t('terms.versus', { name: rival });
-  const piloted = mine && t('history.withHero', { name: mine.name });
-  const players = [theirs && match.oppName, piloted].filter(Boolean).join(' · ');
   const setting = [
+    theirs && match.oppName,
     match.round && t('terms.round', { round: match.round }),
     omit !== 'event' && match.eventName,
     (omit === 'event' || !match.eventName) && format?.name,
@@ -66,25 +63,24 @@ export const MatchRow = memo(function MatchRow({ match, omit }: Props): ReactNod
       style={row}
       onPress={() => router.navigate({ pathname: '/match-detail', params: { id: match.id } })}
     >
-      <Inline style={styles.marks}>
-        {match.bye ? (
-          <ByeMark />
-        ) : (
-          <>
-            <HeroMark hero={mine} size={MARK} />
-            <HeroMark hero={theirs} size={MARK} />
-          </>
-        )}
-      </Inline>
+      {match.bye ? <ByeMark /> : <HeroMark hero={theirs} />}
       <Stack grow>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={3}>
           {title}
         </Text>
-        {[players, context].filter(Boolean).map((line, index) => (
-          <Text key={index} variant="caption" tone="muted" numberOfLines={1}>
-            {line}
+        {mine && (
+          <Inline gap="xs">
+            <Slant width={8} height={12} color={classLook(mine.classes[0]).color} />
+            <Text variant="caption" tone="muted" numberOfLines={2} style={styles.mine}>
+              {t('history.withHero', { name: mine.name })}
+            </Text>
+          </Inline>
+        )}
+        {context ? (
+          <Text variant="caption" tone="muted" numberOfLines={3}>
+            {context}
           </Text>
-        ))}
+        ) : null}
       </Stack>
       <Stack style={styles.result}>
         <View role="img" aria-label={verdict}>
@@ -101,6 +97,6 @@ export const MatchRow = memo(function MatchRow({ match, omit }: Props): ReactNod
 });
 
 const styles = StyleSheet.create({
-  marks: { gap: 0, marginRight: -4 },
+  mine: { flexShrink: 1 },
   result: { alignItems: 'center', gap: 2 },
 });

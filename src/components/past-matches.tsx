@@ -14,13 +14,14 @@ import { SPACE, themed } from '@/ui/theme';
 function RecordTile(props: { name: string; record: Tally; testID: string }): ReactNode {
   const { name, record, testID } = props;
   const { t } = useTranslation();
+  const styles = useStyles();
   const count = played(record);
   return (
-    <Card testID={testID} style={useStyles().tile}>
-      <Text variant="caption" tone="muted" numberOfLines={2}>
+    <Card testID={testID} style={styles.tile}>
+      <Text variant="caption" tone="muted" numberOfLines={4}>
         {t('terms.versus', { name })}
       </Text>
-      <Inline wrap>
+      <Inline wrap style={styles.figures}>
         {count > 0 && <Text variant="figure">{recordText(record)}</Text>}
         <Text variant="caption" tone="muted">
           {count > 0 ? t('terms.matches', { count }) : t('guideSheet.firstMatch')}
@@ -72,6 +73,7 @@ const useStyles = themed((colors) => ({
     gap: 0,
     padding: SPACE.m,
   },
+  figures: { rowGap: 0 },
   note: {
     marginHorizontal: SPACE.l,
     paddingLeft: SPACE.m,

@@ -38,11 +38,11 @@ export function Row({
     <>
       {leading}
       <Stack grow>
-        <Text variant="strong" tone={tone} numberOfLines={2}>
+        <Text variant="strong" tone={tone} numberOfLines={3}>
           {title}
         </Text>
         {detail ? (
-          <Text variant="caption" tone="muted" numberOfLines={3}>
+          <Text variant="caption" tone="muted" numberOfLines={5}>
             {detail}
           </Text>
         ) : null}

@@ -18,7 +18,7 @@ export function SearchField({ label, ...input }: InputProps & { label: string })
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, input.value !== '' && styles.clearable]}
         {...input}
       />
       <View pointerEvents="none" style={styles.glass}>
@@ -39,7 +39,8 @@ export function SearchField({ label, ...input }: InputProps & { label: string })
 
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
-  input: { paddingLeft: 40, paddingRight: SIZE.target },
+  input: { paddingLeft: 40 },
+  clearable: { paddingRight: SIZE.target },
   glass: { position: 'absolute', left: SPACE.m },
   clear: { position: 'absolute', right: 0 },
 });

@@ -3,13 +3,14 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormField } from '@/components/form-field';
-import { useMatchupTitle } from '@/components/matchup';
+import { MatchupMark, useMatchupTitle } from '@/components/matchup';
 import { openingDraft, type StoredGuide } from '@/domain/guide';
 import { MAX_LENGTH } from '@/domain/limits';
 import { discardDraft } from '@/services/guide-editing';
 import { useHero, useLive } from '@/services/live';
 import { Button } from '@/ui/button';
 import { useConfirmDiscard } from '@/components/use-leave-guard';
+import { Row } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 import { Inline, Stack } from '@/ui/stack';
 import { GuideActions } from './guide-actions';
@@ -54,11 +55,17 @@ export function GuideEditor({ stored, usualHeroId }: Props): ReactNode {
 
   return (
     <Screen
-      title={guide ? titleOf(guide) : t('guides.new')}
-      subtitle={mine?.name}
+      title={t(guide ? 'guideSheet.title' : 'guides.new')}
       actions={guide && <GuideActions guide={guide} editing={editing} />}
       footer={footer}
     >
+      {guide && (
+        <Row
+          title={titleOf(guide)}
+          detail={mine ? t('history.withHero', { name: mine.name }) : undefined}
+          leading={<MatchupMark against={guide} />}
+        />
+      )}
       <Stack inset gap="m">
         {!guide && <MatchupFields form={form} />}
         <FormField
@@ -80,5 +87,5 @@ export function GuideEditor({ stored, usualHeroId }: Props): ReactNode {
 const styles = StyleSheet.create({
   // A field that grew with its text would take the cursor under the keyboard.
   text: { height: 220 },
-  alone: { height: 320 },
+  alone: { height: 300 },
 });

@@ -35,7 +35,7 @@ function excerpt(text: string): string {
     .slice(0, EXCERPT_LENGTH)
     .join('')
     .replace(/\s+\S*$/, '');
-  return `${wholeWords} …`;
+  return `${wholeWords}\u00a0…`;
 }
 
 /** Drafts, then the guides that the query finds, under each of my heroes. */

@@ -168,7 +168,7 @@ function Cell({ subject, games, onPress }: CellProps): ReactNode {
       onPress={onPress}
     >
       <View style={[StyleSheet.absoluteFill, tint]} />
-      <Text variant="heading" centered>
+      <Text variant="heading" centered maxFontSizeMultiplier={1.2}>
         {text.rate(games)}
       </Text>
       <Text variant="micro" centered>

@@ -18,7 +18,7 @@ interface Props {
   detail?: string;
   leading?: ReactNode;
   games: Tally;
-  /** A button beside the row. */
+  /** A button beside the bar, of the size of a target. The title keeps the whole width. */
   action?: ReactNode;
   onPress: () => void;
 }
@@ -46,17 +46,19 @@ export function RateRow({ title, detail, leading, games, action, onPress }: Prop
           </Stack>
           {rate}
         </Inline>
-        <RateBar games={games} />
-        <Inline aria-hidden wrap style={styles.counts}>
-          <Text variant="caption" tone="muted">
-            {`${fullRecordText(games)} · ${text.sample(games)}`}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {text.range(games)}
-          </Text>
-        </Inline>
+        <Stack gap="xs" style={!!action && styles.besideAction}>
+          <RateBar games={games} />
+          <Inline aria-hidden wrap style={styles.counts}>
+            <Text variant="caption" tone="muted">
+              {`${fullRecordText(games)} · ${text.sample(games)}`}
+            </Text>
+            <Text variant="caption" tone="muted">
+              {text.range(games)}
+            </Text>
+          </Inline>
+        </Stack>
       </Touchable>
-      {action}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </View>
   );
 }
@@ -79,6 +81,12 @@ function RateBar({ games }: { games: Tally }): ReactNode {
 const useStyles = themed((colors) => ({
   row: { paddingVertical: 0 },
   body: { flex: 1, minHeight: SIZE.row, gap: SPACE.xs, paddingVertical: SPACE.s },
+  besideAction: {
+    minHeight: SIZE.target,
+    justifyContent: 'center',
+    marginRight: SIZE.target + SPACE.m,
+  },
+  action: { position: 'absolute', right: 0, bottom: SPACE.s },
   counts: { justifyContent: 'space-between', rowGap: 0 },
   bar: { gap: 1 },
   track: { backgroundColor: colors.raised },

@@ -65,7 +65,7 @@ function MatchupRow({ matchup, end, drillDown }: Props & { matchup: KnownMatchup
       style={styles.guide}
       onPress={() => router.navigate({ pathname: '/guide-edit', params: { myHeroId, oppHeroId } })}
     >
-      <Icon glyph={BookOpen} size={20} tone="accentInk" />
+      <Icon glyph={BookOpen} size={18} tone="accentInk" />
       <Text variant="micro" tone="accentInk">
         {t('stats.guide')}
       </Text>
@@ -86,11 +86,10 @@ function MatchupRow({ matchup, end, drillDown }: Props & { matchup: KnownMatchup
 
 const useStyles = themed((colors) => ({
   guide: {
-    width: SIZE.target + 4,
-    height: SIZE.row,
+    width: SIZE.target,
+    height: SIZE.target,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
     borderRadius: RADIUS.control,
     backgroundColor: colors.raised,
   },
