@@ -46,12 +46,11 @@ const useStyles = themed((colors) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACE.s,
     paddingLeft: SPACE.m,
     borderRadius: RADIUS.control,
     backgroundColor: colors.raised,
   },
   closed: { paddingRight: SPACE.m },
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, paddingVertical: SPACE.s },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 160, padding: SPACE.s },
 }));

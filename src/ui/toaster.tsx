@@ -13,9 +13,10 @@ export function Toaster(): ReactNode {
       // On iOS that overlay would lock VoiceOver out of the app for as long as a toast shows.
       fullWindowOverlay={false}
       theme={useScheme()}
+      invert
       toastOptions={{
-        style: { backgroundColor: colors.raised, borderRadius: RADIUS.control },
-        titleStyle: { ...TYPE.body, color: colors.text },
+        style: { backgroundColor: colors.text, borderRadius: RADIUS.control },
+        titleStyle: { ...TYPE.body, color: colors.inverse },
       }}
     />
   );

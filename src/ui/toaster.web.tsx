@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type * as Sonner from 'sonner';
 import { create } from 'zustand';
 import { FONT } from './fonts';
-import { RADIUS, useColors, useScheme } from './theme';
+import { RADIUS, SPACE, useColors, useScheme } from './theme';
 
 const useLibrary = create<Partial<typeof Sonner>>(() => ({}));
 
@@ -35,12 +35,16 @@ export function Toaster(): ReactNode {
   return (
     <library.Toaster
       position="top-center"
+      offset={SPACE.s}
+      mobileOffset={{ top: SPACE.s }}
       theme={scheme}
       containerAriaLabel={t('common.notifications')}
       toastOptions={{
         style: {
-          background: colors.raised,
-          color: colors.text,
+          background: colors.text,
+          color: colors.inverse,
+          border: 'none',
+          paddingBlock: SPACE.m,
           borderRadius: RADIUS.control,
           fontFamily: FONT.regular,
           fontSize: '1rem',
