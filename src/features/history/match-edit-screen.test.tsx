@@ -69,3 +69,20 @@ test('a stray bye is moved to another event, and stays without games', async () 
 
   expect(phone.sqlite.dump()).toMatchObject({ matches: [{ bye: 1, eventId }], games: [] });
 });
+
+test('whether a match went to time is corrected, and shown on its detail screen', async () => {
+  const phone = fakeDevice();
+  const id = await playMatch(await openTestServices(phone));
+  await renderApp(`/match-detail?id=${id}`, fakeDevice(phone));
+
+  await press('edit-match');
+  await press('went-to-time-switch');
+  await press('save-match');
+  expect(screen.getByTestId('match-facts')).toHaveTextContent(/Went to time/);
+
+  await press('edit-match');
+  expect(screen.getByTestId('went-to-time-switch')).toBeChecked();
+  await press('went-to-time-switch');
+  await press('save-match');
+  expect(screen.getByTestId('match-facts')).not.toHaveTextContent(/Went to time/);
+});

@@ -95,6 +95,7 @@ const styles = StyleSheet.create({
   board: { gap: 2, overflow: 'hidden', borderRadius: RADIUS.control },
   verdict: {
     justifyContent: 'space-between',
+    rowGap: 0,
     paddingHorizontal: SPACE.l,
     paddingVertical: SPACE.s,
   },
