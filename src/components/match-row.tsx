@@ -25,6 +25,8 @@ interface Props {
   omit?: 'date' | 'event';
 }
 
+const NO_BREAK = '\u00a0';
+
 function ByeMark(): ReactNode {
   return (
     <Slant width={41} height={36} color={useColors().raised}>
@@ -51,7 +53,7 @@ export const MatchRow = memo(function MatchRow({ match, omit }: Props): ReactNod
     match.round && t('terms.round', { round: match.round }),
     omit !== 'event' && match.eventName,
     (omit === 'event' || !match.eventName) && format?.name,
-    omit === undefined && formats.date(match.startedAt),
+    omit === undefined && formats.date(match.startedAt).replace(/ /g, NO_BREAK),
   ];
   const context = setting.filter(Boolean).join(' · ');
   const score = played(match) > 1 && recordText(match);
@@ -65,7 +67,7 @@ export const MatchRow = memo(function MatchRow({ match, omit }: Props): ReactNod
     >
       {match.bye ? <ByeMark /> : <HeroMark hero={theirs} />}
       <Stack grow>
-        <Text variant="strong" numberOfLines={3}>
+        <Text variant="strong" numberOfLines={4}>
           {title}
         </Text>
         {mine && (

@@ -133,7 +133,7 @@ export const de: Translation = {
   },
   timer: {
     timeIsUp: 'Die Zeit ist um',
-    reminder: 'Diesen Zug beenden, dann noch einen spielen.',
+    reminder: 'Zug beenden, dann noch einen spielen.',
     channels: {
       both: 'Rundentimer: Ton und Vibration',
       sound: 'Rundentimer: Ton',

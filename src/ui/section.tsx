@@ -7,11 +7,13 @@ import { SPACE, useColors } from './theme';
 
 interface HeadingProps {
   title: string;
-  /** A quiet button or a caption at the far end. */
+  /** A caption at the far end. */
   aside?: ReactNode;
+  /** A quiet button at the far end. Its padding lies in the gutter, so that its label lines up. */
+  action?: ReactNode;
 }
 
-export function SectionHeading({ title, aside }: HeadingProps): ReactNode {
+export function SectionHeading({ title, aside, action }: HeadingProps): ReactNode {
   const colors = useColors();
   return (
     <Inline inset style={styles.heading}>
@@ -20,6 +22,7 @@ export function SectionHeading({ title, aside }: HeadingProps): ReactNode {
         {title}
       </Text>
       {aside}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </Inline>
   );
 }
@@ -39,4 +42,5 @@ export function Section({
 const styles = StyleSheet.create({
   heading: { minHeight: 40, paddingVertical: SPACE.xs },
   title: { flex: 1 },
+  action: { marginRight: -SPACE.s },
 });

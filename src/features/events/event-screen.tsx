@@ -44,7 +44,7 @@ function EventRounds({ event }: { event: Standing }): ReactNode {
       <Card style={styles.card}>
         <EventRecord rounds={rounds} />
       </Card>
-      <SectionHeading title={t('events.rounds')} aside={<StatusButton event={event} />} />
+      <SectionHeading title={t('events.rounds')} action={<StatusButton event={event} />} />
     </Stack>
   );
 

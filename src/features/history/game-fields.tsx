@@ -76,7 +76,7 @@ function OneGame({ control, index, onRemove }: Props): ReactNode {
 
   return (
     <Stack testID={`game-${number}`} role="group" aria-label={t('terms.game', { number })}>
-      <SectionHeading title={t('terms.game', { number })} aside={removeButton} />
+      <SectionHeading title={t('terms.game', { number })} action={removeButton} />
       <Stack inset gap="m">
         <OutcomeField
           value={outcome.field.value}

@@ -41,7 +41,7 @@ export function EventCard({ event }: { event: Standing }): ReactNode {
   const all = <Button kind="quiet" testID="all-events" label={t('events.all')} onPress={showAll} />;
 
   return (
-    <Section title={t('terms.event')} aside={all}>
+    <Section title={t('terms.event')} action={all}>
       <Card style={styles.card}>
         <Touchable
           testID="open-event"

@@ -8,11 +8,15 @@ import type { LiveMatch } from '@/domain/match';
 import { useFormat } from '@/services/live';
 import { Button } from '@/ui/button';
 import { Section } from '@/ui/section';
-import { Stack } from '@/ui/stack';
+import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useRoom } from '@/ui/use-room';
 
 export function ResumeCard({ match }: { match: LiveMatch }): ReactNode {
   const { t } = useTranslation();
+  // Below the totals, Resume would be out of sight on a phone that lies on its side.
+  const isLow = useRoom() === 'low';
+  const Score = isLow ? Inline : Stack;
   const setting = [
     useFormat(match.formatId)?.name,
     match.round && t('terms.round', { round: match.round }),
@@ -25,14 +29,18 @@ export function ResumeCard({ match }: { match: LiveMatch }): ReactNode {
         <Text variant="caption" tone="muted">
           {setting.filter(Boolean).join(' · ')}
         </Text>
-        <ScoreLine kind="match" />
-        <Button
-          testID="resume-match"
-          kind="primary"
-          icon={Play}
-          label={t('home.resume')}
-          onPress={() => router.navigate('/match')}
-        />
+        <Score gap="s">
+          <Stack grow={isLow}>
+            <ScoreLine kind="match" />
+          </Stack>
+          <Button
+            testID="resume-match"
+            kind="primary"
+            icon={Play}
+            label={t('home.resume')}
+            onPress={() => router.navigate('/match')}
+          />
+        </Score>
       </Stack>
     </Section>
   );

@@ -55,7 +55,7 @@ export function Breakdown({ by, groups, hint, versus, drillDown }: Props): React
 
   return (
     <View testID={`by-${by}`}>
-      <Section title={title} aside={sortButton}>
+      <Section title={title} action={sortButton}>
         {hint ? <Hint text={hint} /> : null}
         <FirstRows
           rows={versus ? groups : inOrder(groups, order, formats)}
