@@ -88,7 +88,7 @@ function plan(args: string[]): Shoot {
     return {
       folder: README_FOLDER,
       legs: legs(README_LEGS),
-      device: { ...device, deviceScaleFactor: 1.5 },
+      device: { ...device, deviceScaleFactor: 2 },
       textSize,
       async take(page, name) {
         if (!README_STOPS.includes(name)) return;
@@ -121,7 +121,9 @@ async function shootLeg(browser: Browser, baseURL: string, shoot: Shoot, leg: Le
 async function main(): Promise<void> {
   const shoot = plan(process.argv.slice(2));
   const site = await serve('dist');
-  const browser = await chromium.launch(launchOptions);
+  // Hinting would space the letters unevenly, as no phone does.
+  const args = [...launchOptions.args, '--font-render-hinting=none'];
+  const browser = await chromium.launch({ ...launchOptions, args });
   try {
     mkdirSync(shoot.folder, { recursive: true });
     for (const leg of shoot.legs) await shootLeg(browser, site.url, shoot, leg);

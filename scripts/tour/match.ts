@@ -8,7 +8,7 @@ const TURNS = [
   { side: 'me', damage: 6 },
   { side: 'opp', damage: 9 },
   { side: 'me', damage: 8 },
-  { side: 'opp', damage: 7 },
+  { side: 'opp', damage: 6 },
 ];
 
 async function setUp({ page, stop }: Visit): Promise<void> {
