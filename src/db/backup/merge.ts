@@ -25,11 +25,18 @@ const COPIES = [
     FROM staged.formats AS record WHERE ${isNew('formats')} ORDER BY position`,
   `INSERT INTO main.events (id, name, date, formatId, status)
     SELECT id, name, date, formatId, status
-    FROM staged.events AS record WHERE ${isNew('events')} ORDER BY position`,
+    FROM staged.events ORDER BY position`,
   `INSERT INTO main.guides (id, myHeroId, oppClass, oppHeroId, text, updatedAt)
     SELECT id, myHeroId, oppClass, oppHeroId, text, updatedAt
     FROM staged.guides AS record WHERE ${isNew('guides')} ORDER BY position`,
 ];
+
+/** Deleting an event leaves its matches without one. When it comes back, they rejoin it. */
+const REJOIN_EVENTS = `
+  UPDATE main.matches AS here SET eventId = there.eventId, round = there.round
+  FROM staged.matches AS there
+  WHERE there.id = here.id AND here.eventId IS NULL
+    AND there.eventId IN (SELECT id FROM staged.events)`;
 
 const IN_STEP = 'match.position BETWEEN ?1 AND ?2';
 
@@ -114,10 +121,12 @@ export async function mergeStaged(db: Db, options: MergeOptions): Promise<Import
   const { now, takeGuideIds = [], onProgress } = options;
   const { report, continuedId, inProgressId } = await planMerge(db);
 
+  await run(db, `DELETE FROM staged.events AS record WHERE NOT (${isNew('events')})`);
+  for (const copy of COPIES) await run(db, copy);
+  await run(db, REJOIN_EVENTS);
   if (continuedId) await removeMatch(db, continuedId);
   await run(db, `DELETE FROM staged.matches AS record WHERE NOT (${IS_ADDED_MATCH})`, inProgressId);
   await avoidTakenIds(db);
-  for (const copy of COPIES) await run(db, copy);
   await copyMatches(db, onProgress);
   if (inProgressId) await setTable(db, inProgressId, now);
 

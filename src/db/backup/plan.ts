@@ -19,11 +19,21 @@ export interface MergePlan {
 const SAME_MATCHUP = `here.myHeroId = record.myHeroId
   AND here.oppClass IS record.oppClass AND here.oppHeroId IS record.oppHeroId`;
 
+/** Events whose matches are all in an event on the device, as after an import of the app's CSV. */
+const EVENTS_UNDER_OTHER_IDS = `
+  SELECT there.eventId FROM staged.matches AS there
+    LEFT JOIN main.matches AS here ON here.id = there.id AND here.status = 'finished'
+  WHERE there.eventId NOT IN (SELECT id FROM main.events) AND there.eventId IS NOT NULL
+  GROUP BY there.eventId HAVING count(here.eventId) = count(*)`;
+
+const IS_NEW_BESIDES_ID: Partial<Record<Counted, string>> = {
+  guides: `NOT EXISTS (SELECT 1 FROM main.guides AS here WHERE ${SAME_MATCHUP})`,
+  events: `record.id NOT IN (${EVENTS_UNDER_OTHER_IDS})`,
+};
+
 /** Whether the staged `record` is not on the device yet. */
 export function isNew(list: Counted): string {
-  const newId = `record.id NOT IN (SELECT id FROM main.${list})`;
-  const newMatchup = `NOT EXISTS (SELECT 1 FROM main.guides AS here WHERE ${SAME_MATCHUP})`;
-  return list === 'guides' ? `${newId} AND ${newMatchup}` : newId;
+  return `record.id NOT IN (SELECT id FROM main.${list}) AND ${IS_NEW_BESIDES_ID[list] ?? 'true'}`;
 }
 
 /** Whether the staged match `record` comes in. Takes the plan's `inProgressId` as a parameter. */

@@ -11,6 +11,7 @@ import {
 import { settle } from '@/testing/fake-device';
 import { storedGuides, writeGuide } from '@/testing/guides';
 import { gameKey, openTestServices, playMatch, SETUP, totals } from '@/testing/play';
+import { deleteEvent } from '../events';
 import { changeLife, undoLife } from '../life';
 import { finishMatch, startMatch } from '../match';
 import { openQuickGame } from '../quick-game';
@@ -48,6 +49,26 @@ describe('a merge', () => {
     expect(rows(services)).toEqual(before);
     expect(before.formats.find(({ id }) => id === 'blitz').userMinutes).toBeNull();
     expect(state(services).settings.sound).toBe(true);
+  });
+
+  test('brings a deleted event back with its matches', async () => {
+    const services = await servicesWith(backup());
+    const { matches } = rows(services);
+    await deleteEvent(services, matches.find((match) => match.eventId).eventId);
+    expect((await merge(services, backup())).added).toMatchObject({ events: 1, matches: 0 });
+    expect(rows(services).matches).toEqual(matches);
+  });
+
+  test('adds no empty twin of an event that is here under another id', async () => {
+    const finished = (file) => {
+      for (const match of file.matches) if (match.status !== 'finished') match.eventId = null;
+    };
+    const services = await servicesWith(backup(finished));
+    const before = rows(services);
+    const { eventId } = before.matches.find((match) => match.eventId);
+    const renamed = JSON.stringify(backup(finished)).replaceAll(`"${eventId}"`, '"other"');
+    expect((await merge(services, renamed)).added.events).toBe(0);
+    expect(rows(services)).toEqual(before);
   });
 
   test('takes the copy that continues the match in progress, and no other', async () => {
