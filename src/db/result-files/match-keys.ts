@@ -1,7 +1,12 @@
-import type { OnDevice } from '@/domain/result-files/plan';
+import type { StoredMatch } from '@/domain/result-files/already-here';
 import type { Db } from '../schema';
 
 /** What tells whether a row of a file is already here, for every match. */
-export function listMatchKeys(db: Db): Promise<OnDevice['matches']> {
-  return db.selectFrom('matches').select(['id', 'eventId', 'round', 'oppKey']).execute();
+export async function listMatchKeys(db: Db): Promise<StoredMatch[]> {
+  const rows = await db
+    .selectFrom('matches')
+    .select(['id', 'eventId', 'round', 'oppKey', 'startedAt', 'bye'])
+    .select(['gamesWon as wins', 'gamesLost as losses', 'gamesDrawn as draws'])
+    .execute();
+  return rows.map((row) => ({ ...row, bye: row.bye === 1 }));
 }

@@ -6,7 +6,7 @@ import { vocabulary } from './words';
 
 const resultWord = vocabulary({
   win: 'win, w, won, wins, victory, sieg, s, gewonnen, g, ✅, ✔, ✓',
-  loss: 'loss, l, lost, lose, loose, defeat, niederlage, n, verloren, v, ❌, ✘, ✗',
+  loss: 'loss, l, lost, lose, loose, double loss, defeat, niederlage, n, verloren, v, ❌, ✘, ✗',
   draw: 'draw, d, drawn, drew, tie, tied, t, id, intentional draw, unentschieden, u, remis',
   bye: 'bye, freilos, bye freilos',
 });
@@ -39,6 +39,16 @@ export function readResult(cell: string): Outcome[] | 'bye' | null {
   const [leader, other] = overall === 'loss' ? [lost, won] : [won, lost];
   const games = [...leader.slice(1), ...other, ...times(draws, 'draw'), ...leader.slice(0, 1)];
   return games.length > 0 ? games : ['draw'];
+}
+
+/** "W 12-0" */
+const WORD_AND_LIFE = /^(\p{L}+) (?:\d+ ?[-–:] ?0|0 ?[-–:] ?\d+)$/u;
+
+/** In a column that has "W 12-0", "W 3-0" is one game too, won with 3 life left. */
+export function withoutLifeTotals(column: string[]): (cell: string) => string {
+  const isLife = (cell: string): boolean => WORD_AND_LIFE.test(cell) && !SCORE.test(cell);
+  if (!column.some((cell) => isLife(cell.trim()))) return (cell) => cell;
+  return (cell) => WORD_AND_LIFE.exec(cell.trim())?.[1] ?? cell;
 }
 
 export interface Round {

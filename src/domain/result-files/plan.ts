@@ -5,6 +5,7 @@ import type { Format } from '../format';
 import type { Hero } from '../hero';
 import { nameKey } from '../names';
 import { tally, type Tally } from '../results';
+import { findStored, type Events, type StoredMatch } from './already-here';
 import { eventKey, type FileMatch } from './file-matches';
 import { findFormat, findTypedFormat, formatInTitle } from './find-format';
 import { fingerprint } from './fingerprint';
@@ -17,7 +18,7 @@ export interface OnDevice {
   heroes: Hero[];
   formats: Format[];
   events: PlayEvent[];
-  matches: { id: string; eventId: string | null; round: number | null; oppKey: string | null }[];
+  matches: StoredMatch[];
 }
 
 /** What the player has said in the preview. */
@@ -42,25 +43,21 @@ export const NO_ANSWERS: Answers = { formatId: null, heroes: {} };
 export const DEFAULT_FORMAT_ID = 'classic-constructed';
 const NEW_FORMAT_MINUTES = 60;
 
-/**
- * Nobody meets one opponent twice in the same round of an event. So a match that was played with
- * the app, or came from another file, is recognised in the official results although its id differs.
- */
+/** The new rounds of an event go where its known rounds are, whatever the player called it there. */
 function newMatches(
   matches: FileMatch[],
   source: Sheet['source'],
   device: OnDevice,
-  events: Map<string | null, PlayEvent>,
-): FileMatch[] {
-  const ids = new Set(device.matches.map((match) => match.id));
-  const seats = new Set(device.matches.map((m) => `${m.eventId} ${m.round} ${m.oppKey}`));
+): { added: FileMatch[]; events: Events } {
+  const events: Events = new Map(device.events.map((event) => [eventKey(event), event]));
+  const byId = new Map<string | null, PlayEvent>(device.events.map((event) => [event.id, event]));
+  const found = findStored(matches, source, device.matches, events);
 
-  return matches.filter(({ id, eventKey: key, round, oppName }) => {
-    if (ids.has(id)) return false;
-    const event = events.get(key);
-    if (source === 'own' || !event || round === null) return true;
-    return !seats.has(`${event.id} ${round} ${nameKey(oppName)}`);
-  });
+  for (const [{ eventKey: key }, { eventId }] of found) {
+    const event = byId.get(eventId);
+    if (key && event && !events.has(key)) events.set(key, event);
+  }
+  return { added: matches.filter((match) => !found.has(match)), events };
 }
 
 function gameRecords(
@@ -83,8 +80,7 @@ export function planImport(
   answers: Answers,
 ): Plan {
   const records: Plan['records'] = { heroes: [], formats: [], events: [], matches: [], games: [] };
-  const events = new Map<string | null, PlayEvent>(device.events.map((e) => [eventKey(e), e]));
-  const added = newMatches(matches, source, device, events);
+  const { added, events } = newMatches(matches, source, device);
   const heroes = heroResolver(device.heroes, source, answers.heroes);
   const newFormats = new Map<string, BackupRecord<'formats'>>();
   let withoutFormat = 0;

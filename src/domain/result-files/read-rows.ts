@@ -11,6 +11,7 @@ import {
   readWon,
   readYesNo,
   saysNothing,
+  withoutLifeTotals,
   type Round,
 } from './cells';
 import { asksWhoWon } from './columns';
@@ -70,7 +71,9 @@ function rowReader(sheet: Sheet, order: DateOrder): (row: SheetRow) => ResultRow
   const { source, headers, columns } = sheet;
   const date = remembering((text) => readDate(text, order));
   const result = remembering(readResult);
-  const outcome = asksWhoWon(headers, columns.result) ? remembering(readWon) : result;
+  const readOutcome = asksWhoWon(headers, columns.result) ? readWon : readResult;
+  const plain = withoutLifeTotals(sheet.rows.map((row) => cellOf(row, columns.result)));
+  const outcome = remembering((text) => readOutcome(plain(text)));
   const round = remembering(readRound);
   const firstPlayer = remembering(readFirstPlayer);
   const yesNo = remembering(readYesNo);

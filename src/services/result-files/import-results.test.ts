@@ -6,7 +6,7 @@ import { dayOf } from '@/domain/days';
 import { matchRecord } from '@/domain/event';
 import { FILE_LIMITS, FileRefusal } from '@/domain/result-files/refusal';
 import { recordText } from '@/domain/results';
-import { logMatch, openEvent } from '@/testing/entries';
+import { game, logMatch, openEvent } from '@/testing/entries';
 import { openTestServices } from '@/testing/play';
 import { fixture, importResults, previewResults } from '@/testing/result-files';
 import { openResults } from './open-results';
@@ -221,6 +221,43 @@ describe('importing again', () => {
     const { report } = await importResults(services, fixture('gem-history.csv'));
     expect(report).toMatchObject({ added: { matches: 2, events: 1 }, kept: { matches: 3 } });
     expect(await eventRecord('Harbour Cup')).toBe('2-1-1');
+  });
+
+  test('knows the rounds of an event that the player named otherwise', async () => {
+    const eventId = await openEvent(services);
+    await logMatch(services, { eventId, round: 1, oppName: 'Viktor' });
+    await logMatch(services, { eventId, round: 2, oppName: 'Mara K.', games: [game('loss')] });
+    await logMatch(services, { eventId, round: 3, oppName: null });
+    const text = `Date,Event,Round,Opponent,Result
+      2026-10-03,Side event,1,Viktor Novak (1001),W
+      2026-10-03,Side event,2,Ada Berg (1005),L
+      2026-10-03,Dragon Games Armory,1,Viktor Novak (1001),W
+      2026-10-03,Dragon Games Armory,2,"Klein, Mara (1002)",L
+      2026-10-03,Dragon Games Armory,3,Jon Doe (1003),W
+      2026-10-03,Dragon Games Armory,4,Zoë Roth (1004),W`;
+
+    expect((await importResults(services, text)).report.added).toMatchObject({
+      matches: 3,
+      events: 1,
+    });
+    expect([await eventRecord('Armory'), await eventRecord('Side event')]).toEqual(['3-1', '1-1']);
+    expect((await importResults(services, text)).report.added.matches).toBe(0);
+  });
+
+  test('one life total beside a result makes all such scores life totals', async () => {
+    const records = async (results) => {
+      services = await openTestServices();
+      const rows = results.map((result) => `2026-10-03,${result}`);
+      await importResults(services, ['Date,Result', ...rows].join('\n'));
+      return (await oldestFirst()).map(recordText);
+    };
+    expect(await records(['W 12-0', 'W 4-0', 'L 0-3', 'W 2-1'])).toEqual([
+      '1-0',
+      '1-0',
+      '0-1',
+      '2-1',
+    ]);
+    expect(await records(['W 2-0', 'L 0-2'])).toEqual(['2-0', '0-2']);
   });
 
   test('joins an event of the same name and date, and takes its format', async () => {
