@@ -6,8 +6,8 @@ import { COVER_MS, coverBox } from './tap-cover-box';
 const ABOVE_SHEETS = 10_000;
 
 export function coverTap({ nativeEvent }: GestureResponderEvent): void {
-  const { detail, clientX, clientY } = nativeEvent as unknown as MouseEvent;
-  // A press by keyboard or screen reader is no click, or one with a `detail` of 0.
+  // A press by key comes as the browser's own event, and a screen reader's click has no `detail`.
+  const { detail, clientX, clientY } = (nativeEvent ?? {}) as unknown as MouseEvent;
   if (!detail) return;
 
   const cover = document.createElement('div');

@@ -1,5 +1,6 @@
 import { useRef, type ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type GestureResponderEvent,
@@ -26,6 +27,7 @@ export function Touchable({
   repeats,
   style,
   disabled,
+  role = 'button',
   ...props
 }: TouchableProps): ReactNode {
   const busy = useRef(false);
@@ -39,9 +41,17 @@ export function Touchable({
     void result.finally(() => (busy.current = false));
   }
 
+  // A browser presses only a button with Space, and a radio, a switch or a tab needs it too.
+  const onKeyDown: PressableProps['onKeyDown'] = (event) => {
+    if (Platform.OS !== 'web' || role === 'button' || event.nativeEvent.key !== ' ') return;
+    event.preventDefault();
+    if (!disabled) press(event as unknown as GestureResponderEvent);
+  };
+
   return (
     <Pressable
-      role="button"
+      role={role}
+      onKeyDown={onKeyDown}
       disabled={disabled}
       onPress={press}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
