@@ -99,7 +99,7 @@ function expectTalliesRight({ matches, games }) {
 
 async function matchesInSafetyCopy(page: Page, settings) {
   const status = settings.find(({ key }) => key === 'backupStatus');
-  const name = status && JSON.parse(status.value).safetyCopy?.name;
+  const name = status && JSON.parse(status.value).safetyCopies[0]?.name;
   if (!name) return null;
   const copy = await page.evaluate(async (path) => (await caches.match(path))?.text(), `/${name}`);
   expect(copy, 'The safety copy that Settings offers is there').toBeDefined();

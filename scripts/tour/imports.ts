@@ -3,7 +3,7 @@ import { tap } from '../../e2e/support/test';
 import { jsonFile, season, tapRow, type Leg } from './leg';
 
 export const imports: Leg = {
-  routes: ['import', 'settings'],
+  routes: ['', 'import', 'settings'],
   async walk({ page, stop }) {
     const backup = season();
     await tap(page, 'tab-settings');
@@ -23,6 +23,12 @@ export const imports: Leg = {
     await chooseFile(page, jsonFile('damaged.json', backup.replace('"win"', '"victory"')));
     await stop('import-error', 'import-error');
     await tap(page, 'back');
+
+    const wins = Buffer.from(`Date,Result${'\n2026-10-07,Win'.repeat(25)}`);
+    await chooseFile(page, { name: 'wins.csv', mimeType: 'text/csv', buffer: wins });
+    await tap(page, 'import-merge', 'import-done', 'tab-index');
+    await stop('home-backup-reminder', 'backup-reminder');
+    await tap(page, 'tab-settings');
 
     await chooseFile(page, 'fixtures/results/sheet-untidy.csv');
     await stop('import-sheet', 'import-merge');

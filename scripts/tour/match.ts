@@ -85,8 +85,6 @@ export const match: Leg = {
   async walk(visit) {
     const { page, stop } = visit;
     await importSeason(page);
-    await stop('home-backup-reminder', 'backup-reminder');
-    await tap(page, 'dismiss');
     await stop('home', 'next-round');
     await setUp(visit);
     await play(visit);

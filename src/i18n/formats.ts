@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 export interface Formats {
   /** 3 Oct 2026 */
   date(at: number): string;
+  /** 3 October 2026 */
+  longDate(at: number): string;
   /** Sat, 3 Oct 2026 */
   weekday(at: number): string;
   /** Oct 2026 */
@@ -39,6 +41,7 @@ function build(language: string): Formats {
 
   return {
     date: dates(day),
+    longDate: dates({ ...day, month: 'long' }),
     weekday: dates({ ...day, weekday: 'short' }),
     month: dates({ month: 'short', year: 'numeric' }),
     time: dates({ hour: 'numeric', minute: '2-digit' }),

@@ -3,14 +3,13 @@ import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCommand } from '@/components/use-command';
-import { postponeReminder, useIsReminderDue } from '@/services/backup/status';
+import { postponeReminder } from '@/services/backup/status';
 import { Banner } from '@/ui/banner';
 import { Stack } from '@/ui/stack';
 
 export function BackupReminder(): ReactNode {
   const { t } = useTranslation();
   const run = useCommand();
-  if (!useIsReminderDue()) return null;
 
   return (
     <Stack inset>

@@ -22,7 +22,7 @@ export function DataSection(): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
   const openImport = useOpenImport();
-  const { lastExportAt = null, safetyCopy } = useBackupStatus() ?? {};
+  const { lastExportAt = null, safetyCopies = [] } = useBackupStatus() ?? {};
   const when = (at: number): object => ({ date: formats.date(at), time: formats.time(at) });
 
   return (
@@ -43,16 +43,17 @@ export function DataSection(): ReactNode {
         detail={t('data.importHint')}
         onPress={openImport}
       />
-      {safetyCopy && (
+      {safetyCopies.map(({ name, at, matches }, age) => (
         <Row
+          key={name}
           leads
-          testID="restore-safety-copy"
+          testID={age === 0 ? 'restore-safety-copy' : 'restore-older-copy'}
           leading={<Icon glyph={ArchiveRestore} tone="muted" />}
-          title={t('data.restore')}
-          detail={t('data.restoreHint', { count: safetyCopy.matches, ...when(safetyCopy.at) })}
-          onPress={() => openImport(() => pickSafetyCopy(safetyCopy.name))}
+          title={t(age === 0 ? 'data.restore' : 'data.restoreOlder')}
+          detail={t('data.restoreHint', { count: matches, ...when(at) })}
+          onPress={() => openImport(() => pickSafetyCopy(name))}
         />
-      )}
+      ))}
       <DeleteAllRow />
     </Section>
   );

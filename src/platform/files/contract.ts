@@ -30,6 +30,6 @@ export interface Files {
   /** Writes a file to the app's private storage, and resolves only once all of it is there. */
   keep(name: string, content: Content): Promise<void>;
   openKept(name: string): Promise<PickedFile>;
-  /** Removes the kept files but that one, and the working copies of picked and sent files. */
-  tidy(exceptKept?: string): Promise<void>;
+  /** Removes the kept files but those, and the working copies of picked and sent files. */
+  tidy(exceptKept?: string[]): Promise<void>;
 }

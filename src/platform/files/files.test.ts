@@ -106,6 +106,6 @@ it('tidies away all but the named copy, and nothing of the player’s', async ()
   await files.keep('new.json', content);
   await files.send(file, 'share');
   await files.send(file, 'folder');
-  await files.tidy('new.json');
+  await files.tidy(['new.json']);
   expect([...disk.keys()]).toEqual(['documents/kept/new.json', 'chosen/backup.json']);
 });

@@ -11,9 +11,9 @@ const sentFolder = (): Directory => new Directory(Paths.cache, 'sent');
 /** The picker copies each file here, and never removes one. */
 const pickedFolder = (): Directory => new Directory(Paths.cache, 'DocumentPicker');
 
-function removeAll(folder: Directory, except?: string): void {
+function removeAll(folder: Directory, except: string[] = []): void {
   if (!folder.exists) return;
-  for (const entry of folder.list()) if (entry.name !== except) entry.delete();
+  for (const entry of folder.list()) if (!except.includes(entry.name)) entry.delete();
 }
 
 function readable(file: File, name: string): PickedFile {
@@ -91,7 +91,7 @@ export const files: Files = {
     const [asset] = (await getDocumentAsync({ type: '*/*' })).assets ?? [];
     if (!asset) return null;
     const file = new File(asset.uri);
-    removeAll(pickedFolder(), file.name);
+    removeAll(pickedFolder(), [file.name]);
     return readable(file, asset.name);
   },
 

@@ -58,11 +58,10 @@ export const files: Files = {
     return readable(new File([await response.blob()], name));
   },
 
-  async tidy(exceptKept) {
+  async tidy(exceptKept = []) {
     const kept = await caches.open(KEPT);
     for (const request of await kept.keys()) {
-      const isSpared = exceptKept !== undefined && request.url === addressOf(exceptKept);
-      if (!isSpared) await kept.delete(request);
+      if (!exceptKept.map(addressOf).includes(request.url)) await kept.delete(request);
     }
   },
 };

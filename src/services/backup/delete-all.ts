@@ -3,7 +3,7 @@ import { files } from '@/platform/files/files';
 import type { Services } from '../services';
 import { write } from '../write';
 
-/** Also removes the safety copy, and every working copy of a file. */
+/** Also removes the safety copies, and every working copy of a file. */
 export async function deleteAllData(services: Services): Promise<void> {
   await write(services, wipe);
   services.filter.setState({}, true);

@@ -11,6 +11,7 @@ import {
 import { settle } from '@/testing/fake-device';
 import { storedGuides, writeGuide } from '@/testing/guides';
 import { gameKey, openTestServices, playMatch, SETUP, totals } from '@/testing/play';
+import { importResults } from '@/testing/result-files';
 import { deleteEvent } from '../events';
 import { changeLife, undoLife } from '../life';
 import { finishMatch, startMatch } from '../match';
@@ -37,6 +38,17 @@ test('the log is emptied after every import, and kept short again, also after a 
   await settle();
   expect(sqlite.log.filter((sql) => sql.includes('wal_checkpoint'))).toHaveLength(2);
   expect(sqlite.raw.prepare('PRAGMA wal_autocheckpoint').get().wal_autocheckpoint).toBe(1000);
+});
+
+test('matches from a backup count as backed up, and those from a sheet do not', async () => {
+  const services = await open();
+  const backedUp = async () => (await readStatus(services.db)).remindedAtMatches;
+  await importResults(services, 'Date,Result\n2026-10-03,Win');
+  expect(await backedUp()).toBe(0);
+  await merge(services, backup());
+  expect(await backedUp()).toBe(3);
+  await replace(services, backup());
+  expect(await backedUp()).toBe(3);
 });
 
 describe('a merge', () => {
@@ -177,7 +189,7 @@ describe('a merge', () => {
 });
 
 describe('a replace', () => {
-  test('first keeps a safety copy, which brings everything back', async () => {
+  test('first keeps a safety copy, which brings everything back even after a second replace', async () => {
     const services = await open();
     await playMatch(services, { changes: [[0, -1]] });
     await writeGuide(services, 'Mine.');
@@ -185,10 +197,15 @@ describe('a replace', () => {
     await replace(services, backup());
     expect(rows(services).matches).toHaveLength(4);
 
-    const { safetyCopy } = await readStatus(services.db);
-    await replace(services, files.kept.get(safetyCopy.name));
+    await replace(services, backup());
+    const [, older] = (await readStatus(services.db)).safetyCopies;
+    await replace(services, files.kept.get(older.name));
     expect(await exported(services)).toEqual(before);
-    expect([...files.kept.keys()]).toEqual([(await readStatus(services.db)).safetyCopy.name]);
+
+    await replace(services, backup());
+    const names = (await readStatus(services.db)).safetyCopies.map(({ name }) => name);
+    expect([...files.kept.keys()].reverse()).toEqual(names);
+    expect(names).toHaveLength(3);
   });
 
   test('does not start unless the safety copy is written', async () => {

@@ -32,6 +32,9 @@ const RECORDS_PER_BATCH = 1000;
 /** The part of a replace's progress that writing the safety copy takes. */
 const SAFETY_COPY_SHARE = 0.4;
 
+/** More than one, so that a second wrong replace does not take the way back from the first. */
+const SAFETY_COPIES = 3;
+
 /** Stages what `fill` adds. If it throws, nothing stays staged. */
 function stage<Result>(
   { db }: Services,
@@ -104,19 +107,28 @@ export function mergeFile(
   options: { takeGuideIds?: string[]; onProgress?: OnProgress } = {},
 ): Promise<ImportReport> {
   const now = services.device.clock.now();
-  return applyStaged(services, (db) => mergeStaged(db, { ...options, now }));
+  return applyStaged(services, async (db) => {
+    const before = await countMatches(db, {});
+    const report = await mergeStaged(db, { ...options, now });
+    // What came from a backup is in one, and brings the reminder no nearer.
+    const gained = (await countMatches(db, {})) - before;
+    const { remindedAtMatches } = await readStatus(db);
+    if (gained > 0) await changeStatus(db, { remindedAtMatches: remindedAtMatches + gained });
+    return report;
+  });
 }
 
 /**
  * The copy gets a new name, which is stored in the replace's own transaction. So whenever the app
- * is killed, the stored name is that of a whole file: the last copy or this one.
+ * is killed, each stored name is that of a whole file.
  */
 async function keepSafetyCopy(services: Services, db: Db, onProgress: OnProgress): Promise<void> {
   const options = exportOptions(services, 'profile', onProgress);
   const name = `safety-copy-${services.device.newId()}.json`;
   await files.keep(name, (append) => writeBackup(db, append, options));
   const matches = await countMatches(db, {});
-  await changeStatus(db, { safetyCopy: { name, at: options.now, matches } });
+  const copies = [{ name, at: options.now, matches }, ...(await readStatus(db)).safetyCopies];
+  await changeStatus(db, { safetyCopies: copies.slice(0, SAFETY_COPIES) });
 }
 
 export async function replaceWithFile(
@@ -133,17 +145,14 @@ export async function replaceWithFile(
         now: services.device.clock.now(),
         onProgress: (done) => onProgress(share + done * (1 - share)),
       });
-      const { remindedAtMatches } = await readStatus(db);
-      await changeStatus(db, {
-        remindedAtMatches: Math.min(remindedAtMatches, replaced.added.matches),
-      });
+      await changeStatus(db, { remindedAtMatches: await countMatches(db, {}) });
       return replaced;
     });
     services.filter.setState({}, true);
     return report;
   } finally {
     await readStatus(services.db)
-      .then(({ safetyCopy }) => files.tidy(safetyCopy?.name))
+      .then(({ safetyCopies }) => files.tidy(safetyCopies.map(({ name }) => name)))
       .catch(console.warn);
   }
 }
@@ -166,5 +175,6 @@ export async function mergeRecords(
   onProgress?: OnProgress,
 ): Promise<ImportReport> {
   await stage(services, (db, stager) => stageRecords(db, stager, records));
-  return mergeFile(services, { onProgress });
+  const now = services.device.clock.now();
+  return applyStaged(services, (db) => mergeStaged(db, { now, onProgress }));
 }

@@ -11,17 +11,17 @@ const REMINDER_AFTER_MATCHES = 25;
 /** Facts about this device, so no backup holds them. */
 export interface BackupStatus {
   lastExportAt: number | null;
-  /** How many matches there were at the last export, or when the reminder was dismissed. */
+  /** How many matches there were at the last export or dismissal, plus those from backups since. */
   remindedAtMatches: number;
-  /** What was on the device before the last replace. */
-  safetyCopy: { name: string; at: number; matches: number } | null;
+  /** What was on the device before each of the last replaces, the latest first. */
+  safetyCopies: { name: string; at: number; matches: number }[];
 }
 
 const KEY = 'backupStatus';
-const NO_BACKUPS: BackupStatus = { lastExportAt: null, remindedAtMatches: 0, safetyCopy: null };
+const NO_BACKUPS: BackupStatus = { lastExportAt: null, remindedAtMatches: 0, safetyCopies: [] };
 
 export async function readStatus(db: Db): Promise<BackupStatus> {
-  return (await readStored<BackupStatus>(db, KEY)) ?? NO_BACKUPS;
+  return { ...NO_BACKUPS, ...(await readStored<BackupStatus>(db, KEY)) };
 }
 
 export async function changeStatus(db: Db, changes: Partial<BackupStatus>): Promise<void> {
@@ -32,12 +32,11 @@ export function useBackupStatus(): BackupStatus | undefined {
   return useRead(['backupStatus'], readStatus);
 }
 
-export function useIsReminderDue(): boolean {
-  const isDue = useRead(['backupReminder'], async (db) => {
+export function useIsReminderDue(): boolean | undefined {
+  return useRead(['backupReminder'], async (db) => {
     const { remindedAtMatches } = await readStatus(db);
     return (await countMatches(db, {})) - remindedAtMatches >= REMINDER_AFTER_MATCHES;
   });
-  return isDue ?? false;
 }
 
 /** Puts the reminder off for another run of matches. */
