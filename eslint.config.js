@@ -12,7 +12,7 @@ const LAYERS = {
   db: ['domain'],
   platform: ['domain'],
   i18n: ['domain'],
-  ui: [],
+  ui: ['i18n'],
   domain: [],
 };
 

@@ -12,7 +12,9 @@ async function readStats({ page, stop }: Visit): Promise<void> {
 async function readHistory({ page, stop }: Visit): Promise<void> {
   await tap(page, 'tab-history');
   await stop('history', 'day-row');
-  await tap(page, 'filter-opponent');
+  await tap(page, 'filter-oppClass');
+  await stop('filter-class', 'class-option-none');
+  await tap(page, 'close-sheet', 'filter-opponent');
   await stop('filter-opponent', 'opponent-option-Mara');
   await tap(page, 'opponent-option-Mara', 'filter-event');
   await stop('filter-event', 'event-option-any');

@@ -1,13 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dayOf, startOfDay } from '@/domain/days';
+import { startOfDay } from '@/domain/days';
 import { periodOf, type DayRange, type MatchFilter } from '@/domain/filter';
 import { useFormats } from '@/i18n/formats';
 import { useStanding } from '@/services/events';
 import { useFilter } from '@/services/filter';
 import { useFormat, useHero } from '@/services/live';
-import { useServices } from '@/services/services';
+import { useToday } from '@/services/today';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { Inline } from '@/ui/stack';
@@ -62,7 +62,7 @@ function ConditionChip({ name, label }: { name: Condition | 'dates'; label: stri
 function DatesChip({ range }: { range: DayRange }): ReactNode {
   const { t } = useTranslation();
   const formats = useFormats();
-  const period = periodOf(range, dayOf(useServices().device.clock.now()));
+  const period = periodOf(range, useToday());
   const [from, to] = [range.from, range.to].map((day) => day && formats.date(startOfDay(day)));
 
   function label(): string {
@@ -77,7 +77,10 @@ function DatesChip({ range }: { range: DayRange }): ReactNode {
 function EventChip({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const event = useStanding(id);
-  const label = event?.name ?? t(event === null ? 'filter.deletedEvent' : 'terms.event');
+  const formats = useFormats();
+  const label = event
+    ? `${event.name}, ${formats.date(startOfDay(event.date))}`
+    : t(event === null ? 'filter.deletedEvent' : 'terms.event');
   return <ConditionChip name="eventId" label={label} />;
 }
 

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { dayOf, isDay } from '@/domain/days';
+import { isDay } from '@/domain/days';
 import { PERIODS, periodRange, type DayRange } from '@/domain/filter';
-import { useServices } from '@/services/services';
+import { useToday } from '@/services/today';
 import { Button } from '@/ui/button';
 import { Chip } from '@/ui/chip';
 import { DateField } from '@/ui/date-field';
@@ -12,7 +12,7 @@ import type { FilterSheetProps } from './filter-bar-sheets';
 
 export function DatesSheet({ title, filter, onChange, onClose }: FilterSheetProps): ReactNode {
   const { t } = useTranslation();
-  const today = dayOf(useServices().device.clock.now());
+  const today = useToday();
   const [from, setFrom] = useState(filter.from ?? '');
   const [to, setTo] = useState(filter.to ?? '');
   const [wasRefused, setWasRefused] = useState(false);
@@ -71,6 +71,25 @@ export function DatesSheet({ title, filter, onChange, onClose }: FilterSheetProp
           error={wasRefused ? toError : undefined}
           onChange={setTo}
         />
+        {/* A phone's calendar has no way to pick no day. */}
+        <Inline wrap>
+          {from !== '' && (
+            <Button
+              kind="quiet"
+              testID="clear-from"
+              label={t('filter.noFrom')}
+              onPress={() => setFrom('')}
+            />
+          )}
+          {to !== '' && (
+            <Button
+              kind="quiet"
+              testID="clear-to"
+              label={t('filter.noTo')}
+              onPress={() => setTo('')}
+            />
+          )}
+        </Inline>
       </Stack>
     </Sheet>
   );

@@ -1,18 +1,15 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { startOfDay } from '@/domain/days';
 import type { MatchFilter } from '@/domain/filter';
 import { matcher } from '@/domain/text';
-import { useFormats } from '@/i18n/formats';
-import { useEvents } from '@/services/events';
-import { useLive } from '@/services/live';
 import { useOpponents } from '@/services/opponents';
 import { ChoiceSheet, type Choice } from '@/ui/choice-field';
 import { EmptyState } from '@/ui/empty-state';
 import { List } from '@/ui/list';
 import { Row } from '@/ui/row';
 import { Sheet } from '@/ui/sheet';
+import { useClassChoices, useEventChoices, useFormatChoices } from './choices';
 import { HeroSheet } from './hero-field';
 import { SearchArea } from './search-area';
 
@@ -44,6 +41,18 @@ export function OppHeroSheet({ title, onChange, onClose }: FilterSheetProps): Re
       side="opp"
       noneTitle={t('filter.anyHero')}
       onChange={(heroId) => onChange({ oppHeroId: heroId ?? undefined, oppClass: undefined })}
+    />
+  );
+}
+
+export function OppClassSheet({ title, filter, onChange, onClose }: FilterSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const value = filter.oppClass ?? null;
+  const choices = useClassChoices(value, t('filter.anyClass'));
+  return (
+    <ChoiceSheet
+      {...{ title, choices, value, onClose }}
+      onChoose={(chosen) => onChange({ oppClass: chosen ?? undefined, oppHeroId: undefined })}
     />
   );
 }
@@ -96,10 +105,9 @@ export function OpponentSheet({ title, onChange, onClose }: FilterSheetProps): R
 
 export function FormatSheet({ title, filter, onChange, onClose }: FilterSheetProps): ReactNode {
   const { t } = useTranslation();
-  const formats = useLive((state) => state.formats);
   const choices: Choice<string | undefined>[] = [
     { value: undefined, title: t('filter.anyFormat') },
-    ...formats.map(({ id, name }) => ({ value: id, title: name, testID: `format-option-${id}` })),
+    ...useFormatChoices(),
   ];
   return (
     <ChoiceSheet
@@ -113,20 +121,14 @@ export function FormatSheet({ title, filter, onChange, onClose }: FilterSheetPro
 /** One event by its id, all event play (true), or all casual play (false). */
 export function EventSheet({ title, filter, onChange, onClose }: FilterSheetProps): ReactNode {
   const { t } = useTranslation();
-  const formats = useFormats();
-  const events = useEvents();
+  const events = useEventChoices();
   if (!events) return null;
 
   const choices: Choice<string | boolean | undefined>[] = [
     { value: undefined, title: t('filter.anyPlay') },
     { value: true, title: t('filter.inEvent'), testID: 'event-option-any' },
     { value: false, title: t('filter.casual'), testID: 'event-option-none' },
-    ...events.map(({ id, name, date }) => ({
-      value: id,
-      title: name,
-      detail: formats.date(startOfDay(date)),
-      testID: `event-option-${id}`,
-    })),
+    ...events,
   ];
   return (
     <ChoiceSheet

@@ -5,14 +5,16 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { isFiltered } from '@/domain/filter';
 import { useFilter } from '@/services/filter';
 import { Chip } from '@/ui/chip';
-import { Stack } from '@/ui/stack';
+import { Inline, Stack } from '@/ui/stack';
 import { SPACE } from '@/ui/theme';
+import { useRoom } from '@/ui/use-room';
 import { FilterChips } from './filter-bar-chips';
 import { DatesSheet } from './filter-bar-dates';
 import {
   EventSheet,
   FormatSheet,
   MyHeroSheet,
+  OppClassSheet,
   OppHeroSheet,
   OpponentSheet,
 } from './filter-bar-sheets';
@@ -20,6 +22,7 @@ import {
 const SHEETS = {
   myHero: MyHeroSheet,
   oppHero: OppHeroSheet,
+  oppClass: OppClassSheet,
   opponent: OpponentSheet,
   format: FormatSheet,
   event: EventSheet,
@@ -27,6 +30,25 @@ const SHEETS = {
 };
 
 type Topic = keyof typeof SHEETS;
+
+/** A phone swipes through them. A large screen may have only a mouse, and has the room. */
+function Topics({ children }: { children: ReactNode }): ReactNode {
+  return useRoom() === 'large' ? (
+    <Inline wrap inset>
+      {children}
+    </Inline>
+  ) : (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.topics}
+      contentContainerStyle={styles.content}
+    >
+      {children}
+    </ScrollView>
+  );
+}
 
 /** Sets and shows the filter that History and Stats share. It runs from edge to edge. */
 export function FilterBar(): ReactNode {
@@ -37,13 +59,7 @@ export function FilterBar(): ReactNode {
 
   return (
     <Stack gap="s" role="group" aria-label={t('filter.label')}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.topics}
-        contentContainerStyle={styles.content}
-      >
+      <Topics>
         {(Object.keys(SHEETS) as Topic[]).map((topic) => (
           <Chip
             key={topic}
@@ -53,7 +69,7 @@ export function FilterBar(): ReactNode {
             onPress={() => setOpen(topic)}
           />
         ))}
-      </ScrollView>
+      </Topics>
       {isFiltered(filter) && <FilterChips />}
       {OpenSheet && (
         <OpenSheet

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useLive } from '@/services/live';
 import { ChoiceField } from '@/ui/choice-field';
+import { useFormatChoices } from './choices';
 
 interface Props {
   formatId: string;
@@ -10,12 +10,7 @@ interface Props {
 
 export function FormatField({ formatId, onChange }: Props): ReactNode {
   const { t } = useTranslation();
-  const formats = useLive((state) => state.formats);
-  const choices = formats.map(({ id, name }) => ({
-    value: id,
-    title: name,
-    testID: `format-option-${id}`,
-  }));
+  const choices = useFormatChoices();
   return (
     <ChoiceField
       testID="format-field"

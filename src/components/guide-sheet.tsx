@@ -17,19 +17,27 @@ interface Props {
   onClose: () => void;
   /** Before a game. Without it the sheet only closes. */
   onStart?: Action;
+  /** Of the button that only closes. */
+  closeLabel?: string;
 }
 
 /** All that I know about the next game: my record, the guides that apply, and my last note. */
-export function GuideSheet({ pairing, onClose, onStart }: Props): ReactNode {
+export function GuideSheet({ pairing, onClose, onStart, closeLabel }: Props): ReactNode {
   const { t } = useTranslation();
   const titleOf = useMatchupTitle();
   const guides = useGuidesFor(pairing.myHeroId, pairing.oppHeroId);
   const briefing = useBriefing(pairing);
+  // Just before a game, a broader guide is enough.
+  const invites = guides.length === 0 || (!onStart && guides[0]?.oppHeroId === null);
 
   const footer = onStart ? (
     <Button testID="guide-start" kind="primary" label={t('setup.start')} onPress={onStart} />
   ) : (
-    <Button testID="guide-close" label={t('guideSheet.backToGame')} onPress={onClose} />
+    <Button
+      testID="guide-close"
+      label={closeLabel ?? t('guideSheet.backToGame')}
+      onPress={onClose}
+    />
   );
 
   return (
@@ -54,9 +62,9 @@ export function GuideSheet({ pairing, onClose, onStart }: Props): ReactNode {
           <Text testID="guide-text">{guide.text}</Text>
         </Stack>
       ))}
-      {briefing && guides.length === 0 && (
+      {briefing && invites && (
         <Stack inset gap="s">
-          <Text tone="muted">{t('guideSheet.none')}</Text>
+          {guides.length === 0 && <Text tone="muted">{t('guideSheet.none')}</Text>}
           <WriteGuideButton onPress={() => editGuide(pairing)} />
         </Stack>
       )}

@@ -45,7 +45,6 @@ export function HeroPicker(props: HeroPickerProps): ReactNode {
   // In a browser, a list's header is as wide as its content unless a Stack stretches it.
   const noneRow = none && (
     <Stack>
-      {' '}
       <Row
         testID="hero-option-none"
         title={none.title}

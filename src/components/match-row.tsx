@@ -57,7 +57,7 @@ export const MatchRow = memo(function MatchRow({ match, omit }: Props): ReactNod
   ];
   const context = setting.filter(Boolean).join(' · ');
   const score = played(match) > 1 && recordText(match);
-  const verdict = outcome ? t(`outcomes.${outcome}`) : t('matchDetail.noResult');
+  const verdict = t(`outcomes.${outcome ?? 'none'}`);
 
   return (
     <Touchable

@@ -34,3 +34,11 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
     disable();
   };
 }
+
+/** Closes a sheet, and asks first if it has unsaved changes. */
+export function useGuardedClose(hasChanges: boolean, onClose: () => void): () => Promise<void> {
+  const confirmDiscard = useConfirmDiscard();
+  return async () => {
+    if (!hasChanges || (await confirmDiscard())) onClose();
+  };
+}

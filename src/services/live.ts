@@ -18,6 +18,10 @@ export function useLive<Value>(select: (state: LiveState) => Value): Value {
   return useStore(useServices().live, select);
 }
 
+export function useLife(kind: TableKind, seat: number): number {
+  return useLive((state) => state.tables[kind]?.seats[seat]?.life ?? 0);
+}
+
 export function useHero(id: string | null | undefined): Hero | null {
   return useLive((state) => findHero(state.heroes, id));
 }

@@ -6,8 +6,7 @@ export interface DateFieldProps extends FieldProps {
   value: string;
   /** A browser also reports an empty text, for a day that was cleared or does not exist. */
   onChange: (day: string) => unknown;
-  /** What the picker offers. A day typed in a browser can lie outside. */
-  min?: string;
+  /** The last day that the picker offers. One typed in a browser can lie beyond it. */
   max?: string;
   testID?: string;
 }

@@ -5,11 +5,11 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
+import { useFormats } from '@/i18n/formats';
 import { Button } from './button';
 import type { DateFieldProps } from './date-field-props';
 import { PickerField } from './picker-field';
 import { Sheet } from './sheet';
-import { spellDay } from './spell-day';
 import { useColors, useScheme } from './theme';
 
 function toDate(day: string | undefined): Date | undefined {
@@ -17,13 +17,14 @@ function toDate(day: string | undefined): Date | undefined {
 }
 
 /** Opens the system's calendar: a dialog on Android, and a sheet on iOS. */
-export function DateField({ value, onChange, min, max, ...field }: DateFieldProps): ReactNode {
+export function DateField({ value, onChange, max, ...field }: DateFieldProps): ReactNode {
   const { t, i18n } = useTranslation();
+  const { longDate } = useFormats();
   const colors = useColors();
   const scheme = useScheme();
   // iOS reports no tap on the day that is already marked, so a button takes the marked day.
   const [marked, setMarked] = useState<Date | null>(null);
-  const bounds = { minimumDate: toDate(min), maximumDate: toDate(max) };
+  const maximumDate = toDate(max);
 
   function choose(date: Date): unknown {
     setMarked(null);
@@ -31,10 +32,10 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
   }
 
   function open(): void {
-    const start = toDate(value || max || min) ?? new Date();
+    const start = toDate(value || max) ?? new Date();
     if (Platform.OS === 'ios') return setMarked(start);
     DateTimePickerAndroid.open({
-      ...bounds,
+      maximumDate,
       mode: 'date',
       value: start,
       onValueChange: (_event, date) => choose(date),
@@ -45,7 +46,7 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
     <>
       <PickerField
         {...field}
-        text={spellDay(value, i18n.language) ?? '–'}
+        text={value ? longDate(parseISO(value).getTime()) : '–'}
         icon={Calendar}
         onPress={open}
       />
@@ -63,7 +64,7 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
           }
         >
           <DateTimePicker
-            {...bounds}
+            maximumDate={maximumDate}
             testID="date-picker"
             mode="date"
             display="inline"

@@ -1,10 +1,10 @@
+import { parseISO } from 'date-fns/parseISO';
 import type { CSSProperties, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useFormats } from '@/i18n/formats';
 import type { DateFieldProps } from './date-field-props';
 import { Field, useFieldStyles } from './field';
 import { FONT } from './fonts';
-import { spellDay } from './spell-day';
 import { SIZE, SPACE, useColors, useScheme } from './theme';
 
 /** Without an upper end, a browser lets the year run to six digits. */
@@ -26,13 +26,14 @@ const BARE: CSSProperties = {
  * month by the browser's language, not the app's, so the day is spelt out below it.
  */
 export function DateField(props: DateFieldProps): ReactNode {
-  const { value, onChange, min, max, testID, ...field } = props;
-  const { language } = useTranslation().i18n;
+  const { value, onChange, max, testID, ...field } = props;
+  const { longDate } = useFormats();
+  const at = parseISO(value).getTime();
   const { box, invalid } = useFieldStyles();
   const color = useColors().text;
   const colorScheme = useScheme();
   return (
-    <Field hint={spellDay(value, language)} {...field}>
+    <Field hint={Number.isNaN(at) ? undefined : longDate(at)} {...field}>
       <View style={[box, styles.frame, !!field.error && invalid]}>
         <input
           type="date"
@@ -40,7 +41,6 @@ export function DateField(props: DateFieldProps): ReactNode {
           aria-label={field.label}
           aria-invalid={!!field.error}
           value={value}
-          min={min}
           max={max || LAST_DAY}
           style={{ ...BARE, color, colorScheme }}
           onChange={(event) => onChange(event.target.value)}

@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { announce } from './announce';
 import { Inline, Stack } from './stack';
 import { Text } from './text';
 import { RADIUS, SPACE, themed } from './theme';
@@ -12,6 +13,7 @@ export interface FieldProps {
 
 /** The role is a live region only in a browser; Android needs `aria-live` to read it out. */
 export function FieldError({ message }: { message: string }): ReactNode {
+  useEffect(() => announce(message), [message]);
   return (
     <Text role="alert" aria-live="assertive" variant="caption" tone="bad">
       {message}

@@ -15,8 +15,8 @@ export const FONT = {
   digits: family('TableDigits'),
 };
 
-/** The digit font's measures, in ems. Its line is one em tall. */
-export const DIGIT = { width: 0.48, height: 0.7 };
+/** Of one digit in the digit font, in ems. Its line is one em tall. */
+export const DIGIT_WIDTH = 0.48;
 
 export function loadFonts(): Promise<void> {
   return loadAsync({

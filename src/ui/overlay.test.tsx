@@ -1,23 +1,17 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { setBackgroundColorAsync } from 'expo-system-ui';
 import { BackHandler, Keyboard, Text } from 'react-native';
 import { Overlay, OverlayHost } from './overlay';
-import { SchemeContext } from './theme';
 
-jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn(async () => {}) }));
-
-function App({ sheets = {}, scheme = 'dark' }) {
+function App({ sheets = {} }) {
   return (
-    <SchemeContext value={scheme}>
-      <OverlayHost>
-        <Text>Screen</Text>
-        {Object.entries(sheets).map(([name, onClose]) => (
-          <Overlay key={name} label={name} onClose={onClose}>
-            <Text>{name}</Text>
-          </Overlay>
-        ))}
-      </OverlayHost>
-    </SchemeContext>
+    <OverlayHost>
+      <Text>Screen</Text>
+      {Object.entries(sheets).map(([name, onClose]) => (
+        <Overlay key={name} label={name} onClose={onClose}>
+          <Text>{name}</Text>
+        </Overlay>
+      ))}
+    </OverlayHost>
   );
 }
 
@@ -48,12 +42,4 @@ test('a sheet puts the keyboard away as it opens, and not while one types in it'
   await render(<App sheets={{ Note: jest.fn() }} />);
   await screen.rerender(<App sheets={{ Note: jest.fn() }} />);
   expect(dismiss).toHaveBeenCalledTimes(1);
-});
-
-test('the window takes the colour of the theme', async () => {
-  await render(<App />);
-  expect(setBackgroundColorAsync).toHaveBeenLastCalledWith('#0E1013');
-
-  await screen.rerender(<App scheme="light" />);
-  expect(setBackgroundColorAsync).toHaveBeenLastCalledWith('#F3F4F6');
 });

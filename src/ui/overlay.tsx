@@ -8,9 +8,12 @@ import { create } from 'zustand';
 import { announce } from './announce';
 import type { OverlayProps } from './overlay-props';
 import { Touchable } from './touchable';
-import { useWindowColor } from './window-color';
 
 const useLayers = create<Record<string, ReactNode>>(() => ({}));
+
+export function isOverlayOpen(): boolean {
+  return Object.keys(useLayers.getState()).length > 0;
+}
 
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const id = useId();
@@ -57,7 +60,6 @@ function Layer({ covered, children }: { covered: boolean; children: ReactNode })
 
 /** Goes around the navigator. Screen readers reach only the topmost layer. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactNode {
-  useWindowColor();
   const layers = Object.entries(useLayers());
   return (
     <>

@@ -7,6 +7,10 @@ import { coverTap } from './tap-cover';
 /** The open overlays, from the bottom up. */
 const useOpen = create<{ ids: string[] }>(() => ({ ids: [] }));
 
+export function isOverlayOpen(): boolean {
+  return useOpen.getState().ids.length > 0;
+}
+
 /** In a browser, Modal is a dialog that holds the focus and closes on Escape. */
 export function Overlay({ label, onClose, children }: OverlayProps): ReactNode {
   const id = useId();

@@ -1,4 +1,5 @@
 import { announce } from './announce';
+import { isOverlayOpen } from './overlay';
 import { sonner } from './toaster';
 
 export interface Toast {
@@ -19,7 +20,8 @@ export function divertToasts(show: (toast: Toast) => void): () => void {
 
 function show(kind: Toast['kind'], message: string): void {
   announce(message);
-  if (outlet) outlet({ kind, message });
+  // A sheet would hide what the screen under it shows.
+  if (outlet && !isOverlayOpen()) outlet({ kind, message });
   else sonner[kind](message, { id: message });
 }
 

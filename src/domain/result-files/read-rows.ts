@@ -49,6 +49,7 @@ export interface UnreadableRow {
 }
 
 const MAX_ID_LENGTH = 400;
+const LEAP_YEAR = 2024;
 const GEM_ID = / ?\(\d{4,}\)$/;
 
 class Unreadable {
@@ -93,8 +94,9 @@ function rowReader(sheet: Sheet, order: DateOrder): (row: SheetRow) => ResultRow
       const text = cell(field);
       if (isBlank(text)) throw new Unreadable({ kind: 'missing', field });
       const value = read(text);
-      if (value === null) throw new Unreadable({ kind: 'unreadable', field, text: text.trim() });
-      return value;
+      if (value !== null) return value;
+      const lacksYear = read === date && date(`${text} ${LEAP_YEAR}`) !== null;
+      throw new Unreadable({ kind: lacksYear ? 'noYear' : 'unreadable', field, text: text.trim() });
     }
     function optional<Value>(field: Field, read: (text: string) => Value | null): Value | null {
       return isVoid(cell(field)) ? null : required(field, read);

@@ -44,7 +44,7 @@ export type RowProblem =
   | { kind: 'cellCount' | 'notARecord' | 'repeated' }
   | { kind: 'wrongType'; key: string }
   | { kind: 'missing'; field: Field }
-  | { kind: 'unreadable'; field: Field; text: string }
+  | { kind: 'unreadable' | 'noYear'; field: Field; text: string }
   | { kind: 'tooLong'; field: Field; max: number };
 
 /** Whether names and columns are a person's, and not as an app wrote them. */

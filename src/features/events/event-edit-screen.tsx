@@ -7,15 +7,13 @@ import { FormField, useProblemText } from '@/components/form-field';
 import { FormatField } from '@/components/format-field';
 import { MissingScreen } from '@/components/missing-screen';
 import { SaveButton } from '@/components/save-button';
-import { useCommand } from '@/components/use-command';
-import { useLeaveGuard } from '@/components/use-leave-guard';
+import { useFinish } from '@/components/use-finish';
 import type { EventDetails } from '@/domain/event';
 import { eventForm } from '@/domain/event-form';
 import { changeEvent, createEvent, useStanding } from '@/services/events';
 import { useLastPlayed } from '@/services/match-list';
 import { useToday } from '@/services/today';
 import { DateField } from '@/ui/date-field';
-import { useGoBack } from '@/ui/go-back';
 import { Screen } from '@/ui/screen';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -37,29 +35,22 @@ export function EventEditScreen(): ReactNode {
 
 function EventForm({ id, initial }: { id?: string; initial: EventDetails }): ReactNode {
   const { t } = useTranslation();
-  const run = useCommand();
-  const goBack = useGoBack('/events');
   const problemText = useProblemText();
   const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(eventForm),
     defaultValues: initial,
   });
-  const release = useLeaveGuard(formState.isDirty);
+  const finish = useFinish(formState.isDirty, '/events');
   const date = useController({ control, name: 'date' });
   const format = useController({ control, name: 'formatId' });
 
   const save = handleSubmit((details) =>
-    run(async (services) => {
-      if (id) {
-        await changeEvent(services, id, details);
-        release();
-        goBack();
-      } else {
-        const created = await createEvent(services, details);
-        release();
-        router.replace({ pathname: '/event', params: { id: created } });
-      }
-    }),
+    id
+      ? finish((services) => changeEvent(services, id, details))
+      : finish(
+          (services) => createEvent(services, details),
+          (created) => router.replace({ pathname: '/event', params: { id: created } }),
+        ),
   );
 
   return (

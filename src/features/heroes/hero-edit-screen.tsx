@@ -1,19 +1,16 @@
 import { valibotResolver } from '@hookform/resolvers/valibot';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ClassField } from '@/components/class-field';
 import { FormField } from '@/components/form-field';
 import { MissingScreen } from '@/components/missing-screen';
-import { useCommand } from '@/components/use-command';
-import { useLeaveGuard } from '@/components/use-leave-guard';
+import { SaveButton } from '@/components/save-button';
+import { useFinish } from '@/components/use-finish';
 import type { Hero, HeroDetails } from '@/domain/hero';
 import { heroForm, heroInput } from '@/domain/hero-form';
 import { changeHero, createHero } from '@/services/heroes';
 import { useHero, useLive } from '@/services/live';
-import type { Services } from '@/services/services';
-import { Button } from '@/ui/button';
-import { useGoBack } from '@/ui/go-back';
 import { Screen } from '@/ui/screen';
 import { Stack } from '@/ui/stack';
 import { toast } from '@/ui/toast';
@@ -35,8 +32,6 @@ function HeroAsOpened({ id }: { id?: string }): ReactNode {
 
 function HeroEditor({ hero }: { hero: Hero | null }): ReactNode {
   const { t } = useTranslation();
-  const run = useCommand();
-  const goBack = useGoBack('/heroes');
   const [heroes] = useState(useLive((state) => state.heroes));
   const [formats] = useState(useLive((state) => state.formats));
   const formatIds = formats.map((format) => format.id);
@@ -48,33 +43,16 @@ function HeroEditor({ hero }: { hero: Hero | null }): ReactNode {
   });
   const first = useController({ control, name: 'firstClass' }).field;
   const second = useController({ control, name: 'secondClass' }).field;
-  const release = useLeaveGuard(formState.isDirty);
-  const finished = useRef(false);
+  const finish = useFinish(formState.isDirty, '/heroes');
 
-  /** Runs the screen's last command once, and leaves if it worked. */
-  async function finish(command: (services: Services) => Promise<unknown>): Promise<void> {
-    if (finished.current) return;
-    finished.current = await run(command);
-    if (!finished.current) return;
-    release();
-    goBack();
-  }
-
-  function save(details: HeroDetails): Promise<void> {
+  function save(details: HeroDetails): Promise<unknown> {
     return finish(async (services) => {
       await (hero ? changeHero(services, hero.id, details) : createHero(services, details));
       toast.success(t('heroes.saved'));
     });
   }
 
-  const footer = (
-    <Button
-      testID="save-hero"
-      kind="primary"
-      label={t('common.save')}
-      onPress={() => handleSubmit(save)()}
-    />
-  );
+  const footer = <SaveButton testID="save-hero" onSave={handleSubmit(save)} />;
 
   return (
     <Screen title={t(hero ? 'heroes.edit' : 'heroes.new')} footer={footer}>

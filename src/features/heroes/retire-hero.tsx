@@ -3,10 +3,10 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeroSheet } from '@/components/hero-field';
+import type { Finish } from '@/components/use-finish';
 import { catalogTwin, type Hero } from '@/domain/hero';
 import { deleteHero, mergeHero, useHeroUse } from '@/services/heroes';
 import { useLive } from '@/services/live';
-import type { Services } from '@/services/services';
 import { useConfirm } from '@/ui/confirm';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/row';
@@ -15,8 +15,7 @@ import { toast } from '@/ui/toast';
 
 interface Props {
   hero: Hero;
-  /** Runs a command and leaves the screen. */
-  finish: (command: (services: Services) => Promise<unknown>) => Promise<void>;
+  finish: Finish;
   onRename: () => void;
 }
 

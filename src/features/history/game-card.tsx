@@ -16,7 +16,7 @@ export function GameCard(props: { game: LoggedGame; oppName: string | null }): R
   const { key, number, outcome, firstPlayer, note } = game;
   const { t } = useTranslation();
   const facts = [
-    outcome ? t(`outcomes.${outcome}`) : t('matchDetail.noResult'),
+    t(`outcomes.${outcome ?? 'none'}`),
     firstPlayer && t(`matchDetail.first.${firstPlayer}`),
   ];
 

@@ -36,3 +36,18 @@ test('groups by day, searches notes, and says when nothing matches', async () =>
   await press('clear-filters');
   expect(screen.getByTestId('match-count')).toHaveTextContent('3 matches');
 });
+
+test('filters by opposing class, and an opposing hero takes its place', async () => {
+  const services = await openTestServices();
+  await logMatch(services, { oppHeroId: 'katsu' });
+  await logMatch(services, { oppHeroId: 'kano' });
+  await renderApp('/history', fakeDevice(services.device));
+
+  await press('filter-oppClass');
+  await press('class-option-Ninja');
+  expect(screen.getByTestId('match-row')).toHaveTextContent(/Katsu/);
+
+  await press('filter-oppHero');
+  await press('hero-option-none');
+  expect(screen.getByTestId('match-count')).toHaveTextContent('2 matches');
+});

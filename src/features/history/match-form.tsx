@@ -3,13 +3,11 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SaveButton } from '@/components/save-button';
-import { useCommand } from '@/components/use-command';
-import { useLeaveGuard } from '@/components/use-leave-guard';
+import { useFinish } from '@/components/use-finish';
 import type { MatchEntry } from '@/domain/finished-match';
 import { matchForm, type MatchDraft } from '@/domain/match-form';
 import type { Services } from '@/services/services';
 import { useToday } from '@/services/today';
-import { useGoBack } from '@/ui/go-back';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
 import { SwitchRow } from '@/ui/switch-row';
@@ -28,8 +26,6 @@ interface Props {
 
 export function MatchForm({ title, initial, bye, save }: Props): ReactNode {
   const { t } = useTranslation();
-  const run = useCommand();
-  const goBack = useGoBack('/history');
   const today = useToday();
   // A match from a phone whose clock ran ahead must stay editable under its own date.
   const lastDay = initial.day > today ? initial.day : today;
@@ -37,14 +33,9 @@ export function MatchForm({ title, initial, bye, save }: Props): ReactNode {
     resolver: valibotResolver(matchForm(lastDay)),
     defaultValues: initial,
   });
-  const release = useLeaveGuard(formState.isDirty);
+  const finish = useFinish(formState.isDirty, '/history');
 
-  async function store(entry: MatchEntry): Promise<void> {
-    if (!(await run((services) => save(services, entry)))) return;
-    release();
-    goBack();
-  }
-
+  const store = (entry: MatchEntry): unknown => finish((services) => save(services, entry));
   // The field at fault may be scrolled out of sight.
   const submit = handleSubmit(store, () => toast.error(t('matchEdit.invalid')));
 

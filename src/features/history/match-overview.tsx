@@ -4,6 +4,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { editGuide } from '@/components/guide-link';
 import { useHeroText } from '@/components/hero-text';
 import { matchRecord, type Standing } from '@/domain/event';
 import type { Hero } from '@/domain/hero';
@@ -96,9 +97,7 @@ function GuideLink({ mine, theirs }: { mine: Hero; theirs: Hero }): ReactNode {
       title={t(guide ? 'matchDetail.editGuide' : 'matchDetail.writeGuide')}
       detail={t('terms.versus', { name })}
       leading={<Icon glyph={BookOpen} size={20} tone="muted" />}
-      onPress={() =>
-        router.navigate({ pathname: '/guide-edit', params: { myHeroId: mine.id, ...against } })
-      }
+      onPress={() => editGuide({ myHeroId: mine.id, ...against })}
     />
   );
 }

@@ -5,12 +5,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FormField } from '@/components/form-field';
+import { SaveButton } from '@/components/save-button';
 import { useCommand } from '@/components/use-command';
-import { useConfirmDiscard, useLeaveGuard } from '@/components/use-leave-guard';
+import { useGuardedClose, useLeaveGuard } from '@/components/use-leave-guard';
 import { MAX_LENGTH } from '@/domain/limits';
 import { noteForm } from '@/domain/match-form';
 import type { Services } from '@/services/services';
-import { Button } from '@/ui/button';
 import { Icon } from '@/ui/icon';
 import { Sheet } from '@/ui/sheet';
 import { Stack } from '@/ui/stack';
@@ -56,13 +56,13 @@ export function Note({ invitation, testID, ...editing }: Props): ReactNode {
 function NoteSheet({ title, note, save, onClose }: Editing & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const run = useCommand();
-  const confirmDiscard = useConfirmDiscard();
   const { control, handleSubmit, formState } = useForm({
     resolver: valibotResolver(noteForm),
     mode: 'onChange',
     defaultValues: { note },
   });
   const { isDirty } = formState;
+  const close = useGuardedClose(isDirty, onClose);
   // A browser's Back leaves the whole screen, and would take the sheet with it.
   useLeaveGuard(isDirty);
 
@@ -70,13 +70,7 @@ function NoteSheet({ title, note, save, onClose }: Editing & { onClose: () => vo
     if (await run((services) => save(services, values.note))) onClose();
   });
 
-  async function close(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
-
-  const footer = (
-    <Button testID="save-note" kind="primary" label={t('common.save')} onPress={submit} />
-  );
+  const footer = <SaveButton testID="save-note" onSave={submit} />;
 
   return (
     <Sheet title={title} onClose={close} footer={footer}>

@@ -22,7 +22,7 @@ export function Scoreboard({ match }: { match: FinishedMatch }): ReactNode {
   const facts = useFacts(match);
   const games = tally(match.games.map((game) => game.outcome));
   const outcome = matchOutcome({ ...games, bye: match.bye });
-  const verdict = outcome ? t(`outcomes.${outcome}`) : t('matchDetail.noResult');
+  const verdict = t(`outcomes.${outcome ?? 'none'}`);
   const fill = { backgroundColor: colors[OUTCOME_TONES[outcome ?? 'draw']] };
 
   return (

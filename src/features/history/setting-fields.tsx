@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useEventChoices } from '@/components/choices';
 import { FormField, useProblemText } from '@/components/form-field';
 import { FormatField } from '@/components/format-field';
 import { useCommand } from '@/components/use-command';
-import { startOfDay, type Day } from '@/domain/days';
-import { useFormats } from '@/i18n/formats';
-import { freeRoundIn, useEvents } from '@/services/events';
+import type { Day } from '@/domain/days';
+import { freeRoundIn } from '@/services/events';
 import { ChoiceField } from '@/ui/choice-field';
 import { DateField } from '@/ui/date-field';
 import { Stack } from '@/ui/stack';
@@ -49,19 +49,13 @@ export function SettingFields(props: { control: MatchControl; lastDay: Day }): R
 function EventField({ control }: { control: MatchControl }): ReactNode {
   const { t } = useTranslation();
   const run = useCommand();
-  const formats = useFormats();
-  const events = useEvents() ?? [];
+  const events = useEventChoices() ?? [];
   const event = useController({ control, name: 'eventId' }).field;
   const round = useController({ control, name: 'round' }).field;
 
   const choices = [
     { value: null, title: t('terms.noEvent'), testID: 'event-option-none' },
-    ...events.map(({ id, name, date }) => ({
-      value: id,
-      title: name,
-      detail: formats.date(startOfDay(date)),
-      testID: `event-option-${id}`,
-    })),
+    ...events,
   ];
 
   async function choose(eventId: string | null): Promise<void> {

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { MINUTE_MS } from '@/domain/timer';
+import { en } from '@/i18n/en';
 import { startMatch } from '@/services/match';
 import { setTimer } from '@/services/timer/commands';
 import { fakeDevice } from '@/testing/fake-device';
@@ -134,6 +135,19 @@ test('the screen stays awake through Result and Next game, until Finish', async 
   await press('finish-without');
   expect(phone.sqlite.dump().games).toMatchObject([{ outcome: 'loss', endLifeMe: 19 }]);
   expect(phone.keepAwake.holds).toBe(0);
+});
+
+test('a failure in a sheet is told above it, and not on the bar under it', async () => {
+  const phone = await atTable();
+  const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  await press('open-keypad');
+  await press('key-3');
+  phone.sqlite.failWhen = (sql) => sql.includes('lifeEvents');
+  await press('keypad-lose');
+
+  expect(screen.getByText(en.common.saveFailed)).toBeOnTheScreen();
+  expect(screen.queryByTestId('table-toast', { includeHiddenElements: true })).toBeNull();
+  warn.mockRestore();
 });
 
 test('Back opens the menu and stays at the table', async () => {

@@ -71,7 +71,7 @@ function Playing({ match }: { match: LiveMatch }): ReactNode {
         onBack={() => show(undefined)}
         onNextGame={() => {
           show(undefined);
-          if (guides?.length) setSheet('guide');
+          if (guides.length > 0) setSheet('guide');
         }}
         onFinished={() => leave(match.id)}
         onDiscard={discard}

@@ -6,20 +6,19 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField } from '@/components/form-field';
 import { MissingScreen } from '@/components/missing-screen';
-import { useCommand } from '@/components/use-command';
-import { useLeaveGuard } from '@/components/use-leave-guard';
+import { SaveButton } from '@/components/save-button';
+import { useFinish } from '@/components/use-finish';
 import { minutesOf, type Format } from '@/domain/format';
 import { formatForm } from '@/domain/format-form';
 import { RANGE } from '@/domain/limits';
 import { addFormat, changeFormat, deleteFormat, useFormatUsed } from '@/services/formats';
 import { useFormat, useLive } from '@/services/live';
-import type { Services } from '@/services/services';
 import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
-import { useGoBack } from '@/ui/go-back';
 import { Screen } from '@/ui/screen';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import type { Action } from '@/ui/touchable';
 import { useParams } from '@/ui/use-params';
 
 /** Without an id it adds a format. */
@@ -32,32 +31,22 @@ export function FormatEditScreen(): ReactNode {
 
 function FormatEditor({ format }: { format: Format | null }): ReactNode {
   const { t } = useTranslation();
-  const run = useCommand();
-  const goBack = useGoBack('/formats');
   const formats = useLive((state) => state.formats);
   const { control, formState, handleSubmit, setValue } = useForm({
     resolver: valibotResolver(formatForm(formats, format)),
     defaultValues: { name: format?.name ?? '', minutes: format ? `${minutesOf(format)}` : '' },
   });
   const minutes = useWatch({ control, name: 'minutes' });
-  const release = useLeaveGuard(formState.isDirty);
-
-  async function leaveAfter(command: (services: Services) => Promise<unknown>): Promise<void> {
-    if (!(await run(command))) return;
-    release();
-    goBack();
-  }
+  const finish = useFinish(formState.isDirty, '/formats');
 
   const save = handleSubmit((details) =>
-    leaveAfter((services) =>
+    finish<unknown>((services) =>
       format ? changeFormat(services, format.id, details) : addFormat(services, details),
     ),
   );
 
   const ownTitle = t(format ? 'formatForm.edit' : 'formatList.add');
-  const footer = (
-    <Button kind="primary" testID="save-format" label={t('common.save')} onPress={save} />
-  );
+  const footer = <SaveButton testID="save-format" onSave={save} />;
 
   return (
     <Screen title={format?.builtIn ? format.name : ownTitle} footer={footer}>
@@ -99,7 +88,7 @@ function FormatEditor({ format }: { format: Format | null }): ReactNode {
         {format && !format.builtIn && (
           <DeleteFormat
             format={format}
-            onConfirmed={() => leaveAfter((services) => deleteFormat(services, format.id))}
+            onConfirmed={() => finish((services) => deleteFormat(services, format.id))}
           />
         )}
       </Stack>
@@ -107,7 +96,7 @@ function FormatEditor({ format }: { format: Format | null }): ReactNode {
   );
 }
 
-function DeleteFormat(props: { format: Format; onConfirmed: () => Promise<void> }): ReactNode {
+function DeleteFormat(props: { format: Format; onConfirmed: Action }): ReactNode {
   const { format, onConfirmed } = props;
   const { t } = useTranslation();
   const confirm = useConfirm();

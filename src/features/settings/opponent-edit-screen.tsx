@@ -5,14 +5,12 @@ import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { FormField } from '@/components/form-field';
 import { MissingScreen } from '@/components/missing-screen';
-import { useCommand } from '@/components/use-command';
-import { useLeaveGuard } from '@/components/use-leave-guard';
+import { SaveButton } from '@/components/save-button';
+import { useFinish } from '@/components/use-finish';
 import { nameField } from '@/domain/fields';
 import { nameKey } from '@/domain/names';
 import { changeOpponentName, useOpponents, type Opponent } from '@/services/opponents';
-import { Button } from '@/ui/button';
 import { useConfirm } from '@/ui/confirm';
-import { useGoBack } from '@/ui/go-back';
 import { Screen } from '@/ui/screen';
 import { Stack } from '@/ui/stack';
 import { useParams } from '@/ui/use-params';
@@ -34,16 +32,14 @@ export function OpponentEditScreen(): ReactNode {
 
 function OpponentEditor({ opponents, matchId }: Props): ReactNode {
   const { t } = useTranslation();
-  const run = useCommand();
   const confirm = useConfirm();
-  const goBack = useGoBack('/opponents');
   // As they were on opening, since a merge takes this person off the list.
   const [opponent] = useState(() => opponents.find((known) => known.matchId === matchId));
   const { control, formState, handleSubmit } = useForm({
     resolver,
     defaultValues: { name: opponent?.name ?? '' },
   });
-  const release = useLeaveGuard(formState.isDirty);
+  const finish = useFinish(formState.isDirty, '/opponents');
   if (!opponent) return <MissingScreen />;
 
   const confirmMerge = (other: Opponent): Promise<boolean> =>
@@ -61,17 +57,13 @@ function OpponentEditor({ opponents, matchId }: Props): ReactNode {
     const other = opponents.find(({ name }) => nameKey(name) === nameKey(typed.name));
     const merges = other && other.name !== opponent.name;
     if (merges && !(await confirmMerge(other))) return;
-    if (!(await run((services) => changeOpponentName(services, opponent.name, typed.name)))) return;
-    release();
-    goBack();
+    await finish((services) => changeOpponentName(services, opponent.name, typed.name));
   });
 
   return (
     <Screen
       title={t('opponentForm.title')}
-      footer={
-        <Button kind="primary" testID="save-opponent" label={t('common.save')} onPress={save} />
-      }
+      footer={<SaveButton testID="save-opponent" onSave={save} />}
     >
       <Stack inset>
         <FormField

@@ -1,9 +1,10 @@
 import { useGlobalSearchParams, usePathname } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLive } from '@/services/live';
+import { announce } from '@/ui/announce';
 import { useFlash } from '@/ui/flash';
 import { Text } from '@/ui/text';
 import { SPACE, TABLE } from '@/ui/theme';
@@ -19,11 +20,13 @@ function Ringing({ tablePath }: { tablePath: string }): ReactNode {
   const paddingTop = useSafeAreaInsets().top + SPACE.s;
   const backgroundColor = useFlash(true) ? TABLE.alarmFlash : TABLE.alarm;
   const isTableCovered = useGlobalSearchParams().view !== undefined;
+  useEffect(() => announce(t('timer.timeIsUp')), [t]);
   if (usePathname() === tablePath && !isTableCovered) return null;
 
   return (
     <View
       role="alert"
+      aria-live="assertive"
       testID="alarm-bar"
       pointerEvents="none"
       style={[styles.bar, { paddingTop, backgroundColor }]}

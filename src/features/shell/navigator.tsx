@@ -11,6 +11,7 @@ import { OverlayHost } from '@/ui/overlay';
 import { TapCover } from '@/ui/tap-cover';
 import { useColors, useScheme } from '@/ui/theme';
 import { Toaster } from '@/ui/toaster';
+import { useWindowColor } from '@/ui/window-color';
 import { AlarmBar } from './alarm-bar';
 import { useLanguage } from './use-language';
 import { WhenOpen } from './when-open';
@@ -44,6 +45,7 @@ function ChosenLanguage(): ReactNode {
 export function Navigator(): ReactNode {
   const colors = useColors();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  useWindowColor();
 
   return (
     <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.ground } }}>

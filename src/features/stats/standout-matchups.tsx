@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { GuideSheet } from '@/components/guide-sheet';
 import { HeroMark } from '@/components/hero-mark';
 import { useHeroText } from '@/components/hero-text';
 import { standoutMatchups, type KnownMatchup, type Matchup } from '@/domain/stats';
@@ -57,13 +57,14 @@ function MatchupRow({ matchup, end, drillDown }: Props & { matchup: KnownMatchup
   const oppHero = useHero(oppHeroId);
   const mine = heroText.name(useHero(myHeroId));
   const theirs = heroText.name(oppHero);
+  const [isReading, setReading] = useState(false);
 
   const guideButton = end === 'worst' && (
     <Touchable
       testID="matchup-guide"
       aria-label={t('stats.guideLabel', { mine, theirs })}
       style={styles.guide}
-      onPress={() => router.navigate({ pathname: '/guide-edit', params: { myHeroId, oppHeroId } })}
+      onPress={() => setReading(true)}
     >
       <Icon glyph={BookOpen} size={18} tone="accentInk" />
       <Text variant="micro" tone="accentInk">
@@ -73,14 +74,23 @@ function MatchupRow({ matchup, end, drillDown }: Props & { matchup: KnownMatchup
   );
 
   return (
-    <RateRow
-      title={t('terms.versus', { name: theirs })}
-      detail={t('stats.playedAs', { name: mine })}
-      leading={<HeroMark hero={oppHero} size={24} />}
-      games={matchup}
-      action={guideButton}
-      onPress={() => drillDown({ myHeroId, oppHeroId })}
-    />
+    <>
+      <RateRow
+        title={t('terms.versus', { name: theirs })}
+        detail={t('stats.playedAs', { name: mine })}
+        leading={<HeroMark hero={oppHero} size={24} />}
+        games={matchup}
+        action={guideButton}
+        onPress={() => drillDown({ myHeroId, oppHeroId })}
+      />
+      {isReading && (
+        <GuideSheet
+          pairing={{ myHeroId, oppHeroId, oppName: null }}
+          closeLabel={t('common.close')}
+          onClose={() => setReading(false)}
+        />
+      )}
+    </>
   );
 }
 

@@ -244,6 +244,17 @@ describe('importing again', () => {
     expect((await importResults(services, text)).report.added.matches).toBe(0);
   });
 
+  test('a date without its year is told apart from what is no date', async () => {
+    const dates = ['2026-10-03', '3 Oct', '17.10.', 'soon'];
+    const text = ['Date,Result', ...dates.map((date) => `${date},W`)].join('\n');
+    const { unreadable } = await previewResults(services, text);
+    expect(unreadable.map(({ problem }) => problem.kind)).toEqual([
+      'noYear',
+      'noYear',
+      'unreadable',
+    ]);
+  });
+
   test('one life total beside a result makes all such scores life totals', async () => {
     const records = async (results) => {
       services = await openTestServices();

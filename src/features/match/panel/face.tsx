@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { clamp } from '@/domain/limits';
 import type { TableKind } from '@/domain/table';
-import { useLive } from '@/services/live';
-import { DIGIT } from '@/ui/fonts';
+import { useLife } from '@/services/live';
+import { DIGIT_WIDTH } from '@/ui/fonts';
 import { Icon } from '@/ui/icon';
 import { Text } from '@/ui/text';
 import { RADIUS, SPACE, TABLE } from '@/ui/theme';
@@ -28,10 +28,6 @@ interface Props {
 /** On a narrower panel the hint would run into the small copy of the total. */
 const HINT_WIDTH = 260;
 
-export function useLife(kind: TableKind, seat: number): number {
-  return useLive((state) => state.tables[kind]?.seats[seat]?.life ?? 0);
-}
-
 /** Everything on a panel that is read. It takes no touches, so the zones reach the edges. */
 export function Face({ kind, seat, name, caption, width, height, testID }: Props): ReactNode {
   const { t } = useTranslation();
@@ -41,7 +37,7 @@ export function Face({ kind, seat, name, caption, width, height, testID }: Props
   const signRoom = clamp(width * 0.085, { min: 18, max: 72 });
   const characters = Math.max(2, shownLife(life).length);
   const size = Math.floor(
-    Math.min((height - 2 * margin) * 1.06, (width - 2 * signRoom) / (characters * DIGIT.width)),
+    Math.min((height - 2 * margin) * 1.06, (width - 2 * signRoom) / (characters * DIGIT_WIDTH)),
   );
 
   return (

@@ -6,12 +6,13 @@ import { FormatField } from '@/components/format-field';
 import { HeroField } from '@/components/hero-field';
 import { OpponentField } from '@/components/opponent-field';
 import { OutcomeField } from '@/components/outcome';
+import { SaveButton } from '@/components/save-button';
 import { useCommand } from '@/components/use-command';
+import { useGuardedClose } from '@/components/use-leave-guard';
 import { nameField, optionalField } from '@/domain/fields';
 import type { Outcome } from '@/domain/results';
 import { useLive } from '@/services/live';
 import { keepQuickGame } from '@/services/quick-game';
-import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -36,6 +37,10 @@ export function KeepSheet({ onClose, onKept }: Props): ReactNode {
   const [outcome, setOutcome] = useState<Outcome | null>(null);
   const [wasAsked, setAsked] = useState(false);
   const name = v.safeParse(OPPONENT, typedName);
+  const entered = [myHeroId, oppHeroId, typedName, formatId, outcome];
+  const [proposed] = useState(entered);
+  const hasChanges = entered.some((value, index) => value !== proposed[index]);
+  const close = useGuardedClose(hasChanges, onClose);
 
   async function keep(): Promise<void> {
     setAsked(true);
@@ -48,10 +53,8 @@ export function KeepSheet({ onClose, onKept }: Props): ReactNode {
   return (
     <Sheet
       title={t('quick.keep')}
-      onClose={onClose}
-      footer={
-        <Button testID="finish-match" kind="primary" label={t('common.save')} onPress={keep} />
-      }
+      onClose={close}
+      footer={<SaveButton testID="finish-match" onSave={keep} />}
     >
       <Stack inset gap="l">
         <Text tone="muted">{t('quick.keepHint', { mine: me?.life, theirs: opp?.life })}</Text>

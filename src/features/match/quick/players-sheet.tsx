@@ -7,7 +7,7 @@ import * as v from 'valibot';
 import { FormField } from '@/components/form-field';
 import { HeroField } from '@/components/hero-field';
 import { useCommand } from '@/components/use-command';
-import { useConfirmDiscard } from '@/components/use-leave-guard';
+import { useGuardedClose } from '@/components/use-leave-guard';
 import { nameField, numberField, optionalField } from '@/domain/fields';
 import { printedLife } from '@/domain/hero';
 import { RANGE } from '@/domain/limits';
@@ -53,12 +53,8 @@ export function PlayersSheet({ onClose }: { onClose: () => void }): ReactNode {
     defaultValues: { seats: table?.seats.map(typed) ?? [] },
   });
   const { fields, replace } = useFieldArray({ control, name: 'seats' });
-  const confirmDiscard = useConfirmDiscard();
   const { isDirty } = formState;
-
-  async function close(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onClose();
-  }
+  const close = useGuardedClose(isDirty, onClose);
 
   function setCount(count: number): void {
     const seats = getValues('seats');

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useCommand } from '@/components/use-command';
 import { signed } from '@/domain/life';
 import { changeLife } from '@/services/life';
+import { useLife } from '@/services/live';
 import { Button, IconButton } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Inline, Stack } from '@/ui/stack';
@@ -11,7 +12,6 @@ import { Text } from '@/ui/text';
 import { RADIUS, SIZE, themed } from '@/ui/theme';
 import { Touchable } from '@/ui/touchable';
 import { useRoom } from '@/ui/use-room';
-import { useLife } from '../panel/face';
 import { SeatField } from './seat-field';
 import type { TableSheetProps } from './sheet-props';
 
