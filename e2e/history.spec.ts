@@ -62,7 +62,7 @@ test('a long history pages to its end, and keeps its place across a visit and an
         document.elementFromPoint(200, y)?.closest('[data-testid="match-row"]'),
       );
       const row = rows.find(Boolean);
-      return row && { label: row.ariaLabel, top: Math.round(row.getBoundingClientRect().top) };
+      return row && { label: row.textContent, top: Math.round(row.getBoundingClientRect().top) };
     });
   await list.evaluate((element) => element.scrollTo(0, 9000));
   await expect.poll(rowInTheMiddle).toBeTruthy();
@@ -74,4 +74,13 @@ test('a long history pages to its end, and keeps its place across a visit and an
   await expect(shown(page, 'edit-match')).toBeVisible();
   await tap(page, 'back');
   await expect.poll(rowInTheMiddle).toEqual(before);
+});
+
+test('a list that is left at once does not go on to draw every row', async ({ page }) => {
+  await page.clock.install();
+  await page.goto('/');
+  await tap(page, 'tab-heroes', 'tab-guides');
+  await page.clock.runFor(2000);
+  await expect(page.getByText('Arakni, Huntsman')).toBeAttached();
+  await expect(page.getByText('Viserai, Rune Blood')).not.toBeAttached();
 });

@@ -1,13 +1,7 @@
 /** A walk over the buttons that write or navigate. However they are pressed, it must end the same. */
-import type { Locator, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { storedRows } from '../support/stored';
-import { expect, shown } from '../support/test';
-
-/** A test id, or a control that has none of its own. */
-export type Target = string | Locator;
-
-export const locate = (page: Page, target: Target) =>
-  typeof target === 'string' ? shown(page, target) : target;
+import { expect, shown, type Target } from '../support/test';
 
 interface Hand {
   /** Presses each in turn. None of them stores anything. */

@@ -3,8 +3,8 @@ import type { Page } from '@playwright/test';
 import { chooseFile } from '../support/backup';
 import { startMatch } from '../support/play';
 import { storedRows } from '../support/stored';
-import { expect, shown, tap, test } from '../support/test';
-import { CHAPTERS, locate, type Target } from './chapters';
+import { expect, locate, shown, tap, test, type Target } from '../support/test';
+import { CHAPTERS } from './chapters';
 
 /** A finger that bounces comes down before the screen has changed; a double tap, after. */
 const GAPS_MS = [0, 120];

@@ -3,8 +3,8 @@ import { en } from '../../src/i18n/en';
 import { chooseFile } from '../support/backup';
 import { startMatch } from '../support/play';
 import { storedRows } from '../support/stored';
-import { expect, shown, tap, test } from '../support/test';
-import { CHAPTERS, locate, type Target } from './chapters';
+import { expect, locate, shown, tap, test, type Target } from '../support/test';
+import { CHAPTERS } from './chapters';
 
 const TOAST_MS = 6000;
 

@@ -1,4 +1,4 @@
-import { test as base, expect, type Page } from '@playwright/test';
+import { test as base, expect, type Locator, type Page } from '@playwright/test';
 import { serve } from '../../scripts/serve';
 
 /** Serves the production build, and fails a test in which the page throws. */
@@ -28,6 +28,12 @@ export { expect };
 /** Screens behind the one in front stay in the page, hidden. */
 export const shown = (page: Page, testID: string) =>
   page.getByTestId(testID).filter({ visible: true });
+
+/** A test id, or a control that has none of its own. */
+export type Target = string | Locator;
+
+export const locate = (page: Page, target: Target) =>
+  typeof target === 'string' ? shown(page, target) : target;
 
 /** Taps each in turn. */
 export async function tap(page: Page, ...testIDs: string[]) {

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { shown } from './test';
+import { locate, type Target } from './test';
 
 /** Real touches, any number at once, sent through the browser's input pipeline. */
 export async function fingers(page: Page) {
@@ -9,8 +9,8 @@ export async function fingers(page: Page) {
   const send = (type: 'touchStart' | 'touchMove' | 'touchEnd', touchPoints = [...down.values()]) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
 
-  async function centreOf(testID: string) {
-    const box = (await shown(page, testID).boundingBox())!;
+  async function centreOf(target: Target) {
+    const box = (await locate(page, target).boundingBox())!;
     return { x: box.x + box.width / 2, y: box.y + box.height / 2 };
   }
 

@@ -2,6 +2,7 @@ import { LegendList } from '@legendapp/list/react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SIZE, SPACE } from './theme';
+import { useIsLaidOut } from './use-laid-out';
 
 interface Props<Item> {
   items: Item[];
@@ -21,6 +22,9 @@ interface Props<Item> {
 /** A list that draws only what is in sight. It needs a bounded height. */
 export function List<Item>(props: Props<Item>): ReactNode {
   const { items, keyOf, render, dataKey, itemHeight = SIZE.row, header, footer, empty } = props;
+  const ahead = props.long ? LONG_DRAW_DISTANCE : undefined;
+  // Rows drawn ahead on a hidden screen would measure 0, and the list would go on to draw them all.
+  const drawDistance = useIsLaidOut() ? ahead : 0;
   return (
     <LegendList
       data={items}
@@ -30,7 +34,7 @@ export function List<Item>(props: Props<Item>): ReactNode {
       // Rows follow whatever `render` has closed over.
       extraData={render}
       estimatedItemSize={itemHeight}
-      drawDistance={props.long ? LONG_DRAW_DISTANCE : undefined}
+      drawDistance={drawDistance}
       recycleItems={false}
       ListHeaderComponent={header}
       ListFooterComponent={footer}

@@ -1,0 +1,1 @@
+export { useIsFocused as useIsLaidOut } from 'expo-router';
