@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SIZE, SPACE } from './theme';
 import { useIsLaidOut } from './use-laid-out';
@@ -20,11 +20,15 @@ interface Props<Item> {
 }
 
 /** A list that draws only what is in sight. It needs a bounded height. */
-export function List<Item>(props: Props<Item>): ReactNode {
+export function List<Item>(given: Props<Item>): ReactNode {
+  // On a hidden screen a row measures 0, and the list would go on to draw them all. So there it
+  // keeps its old rows and draws none ahead.
+  const isLaidOut = useIsLaidOut();
+  const [props, setProps] = useState(given);
+  if (isLaidOut && props !== given) setProps(given);
+
   const { items, keyOf, render, dataKey, itemHeight = SIZE.row, header, footer, empty } = props;
   const ahead = props.long ? LONG_DRAW_DISTANCE : undefined;
-  // Rows drawn ahead on a hidden screen would measure 0, and the list would go on to draw them all.
-  const drawDistance = useIsLaidOut() ? ahead : 0;
   return (
     <LegendList
       data={items}
@@ -34,7 +38,7 @@ export function List<Item>(props: Props<Item>): ReactNode {
       // Rows follow whatever `render` has closed over.
       extraData={render}
       estimatedItemSize={itemHeight}
-      drawDistance={drawDistance}
+      drawDistance={isLaidOut ? ahead : 0}
       recycleItems={false}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
