@@ -1,11 +1,4 @@
-import {
-  insertEvent,
-  listEvents,
-  readLatestOpen,
-  readStanding,
-  removeEvent,
-  updateEvent,
-} from '@/db/events';
+import { insertEvent, listEvents, readStanding, removeEvent, updateEvent } from '@/db/events';
 import { insertMatch } from '@/db/matches';
 import { dayOf } from '@/domain/days';
 import {
@@ -31,10 +24,6 @@ export function useEvents(status?: PlayEvent['status']): PlayEvent[] | undefined
 /** Null when there is no such event. */
 export function useStanding(id: string | null | undefined): Standing | null | undefined {
   return useRead(['standing', id], async (db) => (id ? readStanding(db, id) : null));
-}
-
-export function useLatestOpenEvent(): Standing | null | undefined {
-  return useRead(['latestOpenEvent'], readLatestOpen);
 }
 
 /** The number that a match takes when it is moved into the event. */

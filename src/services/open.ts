@@ -4,6 +4,7 @@ import { openDatabase } from '@/db/open';
 import { readSnapshot } from '@/db/snapshot';
 import type { MatchFilter } from '@/domain/filter';
 import type { Device } from '@/platform/contract';
+import { readHomeAhead } from './home';
 import type { LiveState } from './live';
 import type { Services } from './services';
 import { keepAlarm } from './timer/alarm';
@@ -46,5 +47,6 @@ export async function openServices(device: Device, onBusy: () => void): Promise<
   keepAlarm(services);
   await keepTime(services);
   keepAlert(services);
+  await readHomeAhead(services);
   return services;
 }

@@ -3,10 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MatchRow } from '@/components/match-row';
 import { hasChanges } from '@/domain/table';
-import { useIsReminderDue } from '@/services/backup/status';
-import { useLatestOpenEvent } from '@/services/events';
+import { useHome } from '@/services/home';
 import { useLive } from '@/services/live';
-import { useMatches } from '@/services/match-list';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Section } from '@/ui/section';
@@ -16,20 +14,14 @@ import { EventCard, EventsRow } from './event-card';
 import { ResumeCard } from './resume-card';
 import { Welcome } from './welcome';
 
-const RECENT_MATCHES = 5;
-
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const recent = useMatches({}, RECENT_MATCHES);
-  const event = useLatestOpenEvent();
-  const isReminderDue = useIsReminderDue();
+  const { recent, event, isReminderDue } = useHome() ?? {};
   // Home lies under the table, where it must not redraw with every tap and tick.
   const isFocused = useIsFocused();
   const match = useLive((state) => (isFocused ? state.match : null));
   const hasQuickGame = useLive((state) => isFocused && hasChanges(state.tables.quick));
   const isUnused = recent?.length === 0 && !match;
-  // All at once, so that nothing moves under a finger.
-  const isRead = recent !== undefined && event !== undefined && isReminderDue !== undefined;
 
   const footer = (
     <Inline wrap>
@@ -52,18 +44,15 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen tab title={t('appName')} footer={footer}>
       {match && <ResumeCard match={match} />}
-      {isRead && (
-        <>
-          {isReminderDue && <BackupReminder />}
-          {event ? <EventCard event={event} /> : isUnused ? <Welcome /> : <EventsRow />}
-          {recent.length > 0 && (
-            <Section title={t('home.recent')}>
-              {recent.map((summary) => (
-                <MatchRow key={summary.id} match={summary} />
-              ))}
-            </Section>
-          )}
-        </>
+      {isReminderDue && <BackupReminder />}
+      {event && <EventCard event={event} />}
+      {event === null && (isUnused ? <Welcome /> : <EventsRow />)}
+      {!!recent?.length && (
+        <Section title={t('home.recent')}>
+          {recent.map((summary) => (
+            <MatchRow key={summary.id} match={summary} />
+          ))}
+        </Section>
       )}
     </Screen>
   );

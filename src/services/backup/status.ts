@@ -32,11 +32,9 @@ export function useBackupStatus(): BackupStatus | undefined {
   return useRead(['backupStatus'], readStatus);
 }
 
-export function useIsReminderDue(): boolean | undefined {
-  return useRead(['backupReminder'], async (db) => {
-    const { remindedAtMatches } = await readStatus(db);
-    return (await countMatches(db, {})) - remindedAtMatches >= REMINDER_AFTER_MATCHES;
-  });
+export async function readIsReminderDue(db: Db): Promise<boolean> {
+  const { remindedAtMatches } = await readStatus(db);
+  return (await countMatches(db, {})) - remindedAtMatches >= REMINDER_AFTER_MATCHES;
 }
 
 /** Puts the reminder off for another run of matches. */
