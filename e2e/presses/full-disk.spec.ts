@@ -24,6 +24,13 @@ async function diskOf(page: Page) {
   return (isFull: boolean) => worker.evaluate((full) => void (self.isFull = full), isFull);
 }
 
+/** A sheet may cover what counts as visible. A toast takes no touches, so it is given them here. */
+function isOnTop(element: HTMLElement) {
+  element.style.pointerEvents = 'auto';
+  const { x, y, width, height } = element.getBoundingClientRect();
+  return document.elementFromPoint(x + width / 2, y + height / 2) === element;
+}
+
 /** Each write is first tried on a full disk. */
 async function failingHand(page: Page) {
   const setFull = await diskOf(page);
@@ -42,7 +49,7 @@ async function failingHand(page: Page) {
     await locate(page, targets.at(-1)!).click({ trial: true });
     await setFull(true);
     await go(targets.at(-1)!);
-    await expect(complaint.first()).toBeVisible();
+    await expect.poll(() => complaint.first().evaluate(isOnTop)).toBe(true);
     await setFull(false);
     await page.clock.fastForward(TOAST_MS);
     await expect(complaint).toHaveCount(0);

@@ -18,7 +18,12 @@ export function Toaster(): ReactNode {
         theme={useScheme()}
         invert
         toastOptions={{
-          style: { backgroundColor: colors.text, borderRadius: RADIUS.control },
+          style: {
+            backgroundColor: colors.text,
+            borderRadius: RADIUS.control,
+            borderWidth: 1,
+            borderColor: colors.edge,
+          },
           titleStyle: { ...TYPE.body, color: colors.inverse },
         }}
       />

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { createPortal } from 'react-dom';
 import { useTranslation } from 'react-i18next';
 import type * as Sonner from 'sonner';
 import { create } from 'zustand';
@@ -32,7 +33,8 @@ export function Toaster(): ReactNode {
   const library = useLibrary();
   if (!library.Toaster) return null;
 
-  return (
+  // Sheets lie above all that is inside the app's root.
+  return createPortal(
     <library.Toaster
       position="top-center"
       offset={SPACE.s}
@@ -43,7 +45,7 @@ export function Toaster(): ReactNode {
         style: {
           background: colors.text,
           color: colors.inverse,
-          border: 'none',
+          border: `1px solid ${colors.edge}`,
           paddingBlock: SPACE.m,
           borderRadius: RADIUS.control,
           fontFamily: FONT.regular,
@@ -52,6 +54,7 @@ export function Toaster(): ReactNode {
           pointerEvents: 'none',
         },
       }}
-    />
+    />,
+    document.body,
   );
 }
