@@ -5,7 +5,7 @@ import type { Db } from '../schema';
 export async function listMatchKeys(db: Db): Promise<StoredMatch[]> {
   const rows = await db
     .selectFrom('matches')
-    .select(['id', 'eventId', 'round', 'oppKey', 'startedAt', 'bye'])
+    .select(['id', 'eventId', 'round', 'oppKey', 'bye'])
     .select(['gamesWon as wins', 'gamesLost as losses', 'gamesDrawn as draws'])
     .execute();
   return rows.map((row) => ({ ...row, bye: row.bye === 1 }));

@@ -2,11 +2,10 @@
  * Which matches of a file are on the device. A round that was played with the app has another id in
  * the official results, where the event has its full title and the opponent a surname.
  */
-import { dayOf } from '../days';
 import type { PlayEvent } from '../event';
 import { nameKey } from '../names';
-import { matchOutcome, tally, type Tally } from '../results';
-import type { FileMatch } from './file-matches';
+import { matchOutcome, type Tally } from '../results';
+import { eventKey, outcomeOf, type FileMatch } from './file-matches';
 import type { Sheet } from './sheet';
 
 export interface StoredMatch extends Tally {
@@ -14,91 +13,112 @@ export interface StoredMatch extends Tally {
   eventId: string | null;
   round: number | null;
   oppKey: string | null;
-  startedAt: number;
   bye: boolean;
 }
 
-/** By `eventKey`. */
-export type Events = Map<string | null, PlayEvent>;
-
-/** A match is found under each of these, the surest first. */
-interface Clue {
-  stored(match: StoredMatch): string;
-  filed(match: FileMatch, events: Events): string;
+interface Stored {
+  events: PlayEvent[];
+  matches: StoredMatch[];
 }
 
-const CLUES: Clue[] = [
-  {
-    stored: ({ eventId, round }) => `${eventId} ${round}`,
-    filed: ({ eventKey, round }, events) => `${events.get(eventKey)?.id} ${round}`,
-  },
-  {
-    stored: (match) => `${dayOf(match.startedAt)} ${match.round} ${matchOutcome(match)}`,
-    filed: ({ day, round, bye, games }) =>
-      `${day} ${round} ${matchOutcome({ ...tally(games.map((game) => game.outcome)), bye })}`,
-  },
-];
+/** The device's event for each `eventKey` that stands for one. */
+type Events = Map<string | null, PlayEvent>;
 
-/** "Mara" may be "Klein, Mara", and an opponent without a name may be anyone. */
-function mayBeOnePerson(a: string | null, b: string | null): boolean {
-  const [ours = [], theirs = []] = [a, b].map((key) => key?.split(/[\s,.]+/).filter(Boolean) ?? []);
+/** Nobody has more events in a day, or matches in a round. Comparing more would be quadratic. */
+const MOST_ALIKE = 20;
+
+/** With no name to go by, it takes this many equal results to know an event. */
+const ROUNDS_WITHOUT_NAMES = 3;
+
+function groups<Item>(
+  items: Item[],
+  keyOf: (item: Item) => string | null,
+): Map<string | null, Item[]> {
+  const grouped = new Map<string | null, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (key === null) continue;
+    const group = grouped.get(key) ?? [];
+    group.push(item);
+    grouped.set(key, group);
+  }
+  return grouped;
+}
+
+/** "Mara" may be "Klein, Mara". Null when one of them has no name. */
+function namesAgree({ oppName }: FileMatch, { oppKey }: StoredMatch): boolean | null {
+  const [ours, theirs] = [nameKey(oppName), oppKey].map((key) => key?.match(/[^\s,.]+/g));
+  if (!ours || !theirs) return null;
   const isIn = (words: string[], others: string[]): boolean =>
     words.every((word) => others.some((other) => other.startsWith(word)));
   return isIn(ours, theirs) || isIn(theirs, ours);
 }
 
-/** Nobody plays one round this often in a day, and comparing more would take quadratic time. */
-const MOST_CANDIDATES = 20;
-
-/** For each match of the file, the stored ones that it may be. */
-function candidates(
-  matches: FileMatch[],
-  stored: Iterable<StoredMatch>,
-  clue: Clue,
-  events: Events,
-): [FileMatch, StoredMatch[]][] {
-  const rounds = new Map<string, StoredMatch[]>();
-  for (const match of stored) {
-    if (match.round === null) continue;
-    const key = clue.stored(match);
-    rounds.set(key, [...(rounds.get(key) ?? []), match].slice(0, MOST_CANDIDATES));
-  }
-
-  const hits = new Map<string | null, number>();
-  const pairs = matches.flatMap((match): [FileMatch, StoredMatch[]][] => {
-    const twins = rounds
-      .get(clue.filed(match, events))
-      ?.filter(({ oppKey }) => mayBeOnePerson(oppKey, nameKey(match.oppName)));
-    if (!twins?.length) return [];
-    hits.set(match.eventKey, (hits.get(match.eventKey) ?? 0) + 1);
-    return [[match, twins]];
-  });
-  // Of two events on one day, the one that fits more rounds chooses first.
-  const fit = ([match]: [FileMatch, unknown]): number => hits.get(match.eventKey) ?? 0;
-  return pairs.sort((a, b) => fit(b) - fit(a));
+function resultsAgree(filed: FileMatch, stored: StoredMatch): boolean {
+  return filed.bye === stored.bye && outcomeOf(filed) === matchOutcome(stored);
 }
 
-/** Each match on the device stands for one of the file's at most, so that equal rows both count. */
-export function findStored(
+/** How much speaks for two events being one, from the rounds that both have. Not at 0 or below. */
+function likeness(rounds: [FileMatch, StoredMatch][]): number {
+  // Equal results alone prove nothing, but unequal ones speak against it.
+  const verdicts = rounds.map(
+    (pair) => namesAgree(...pair) ?? (resultsAgree(...pair) ? null : false),
+  );
+  const count = (verdict: boolean | null): number => verdicts.filter((v) => v === verdict).length;
+  // A file with heroes is the player's own, and would have used the player's name for the event.
+  const isOfficial = rounds.every(([filed]) => filed.myHero === null);
+  const fitsUnnamed = isOfficial && count(false) === 0 && count(null) >= ROUNDS_WITHOUT_NAMES;
+  return count(true) - count(false) + (fitsUnnamed ? count(null) : 0);
+}
+
+/** The file's matches that are new, and the device's events that they belong to. */
+export function newMatches(
   matches: FileMatch[],
   source: Sheet['source'],
-  stored: StoredMatch[],
-  events: Events,
-): Map<FileMatch, StoredMatch> {
-  const unclaimed = new Map(stored.map((match) => [match.id, match]));
-  const found = new Map<FileMatch, StoredMatch>();
+  stored: Stored,
+): { added: FileMatch[]; events: Events } {
+  const events: Events = new Map(stored.events.map((event) => [eventKey(event), event]));
+  const eventsById = new Map<string | null, PlayEvent>(stored.events.map((e) => [e.id, e]));
+  const unclaimed = new Map(stored.matches.map((match) => [match.id, match]));
 
-  function claim(match: FileMatch, ids: { id: string }[]): void {
-    const twin = ids.map(({ id }) => unclaimed.get(id)).find(Boolean);
-    if (!twin) return;
-    found.set(match, twin);
-    unclaimed.delete(twin.id);
+  const open = matches.filter(({ id, eventKey: key }) => {
+    // The player may have renamed the event since it was imported.
+    const event = eventsById.get(unclaimed.get(id)?.eventId ?? null);
+    if (key && event && !events.has(key)) events.set(key, event);
+    return !unclaimed.delete(id);
+  });
+  if (source === 'own') return { added: open, events };
+
+  const byRound = groups([...unclaimed.values()], ({ eventId, round }) =>
+    eventId && round ? `${eventId} ${round}` : null,
+  );
+  const sameRound = ({ round }: FileMatch, event: PlayEvent | undefined): StoredMatch[] =>
+    byRound.get(`${event?.id} ${round}`)?.slice(0, MOST_ALIKE) ?? [];
+
+  const taken = new Set(matches.map((match) => events.get(match.eventKey)));
+  const byDate = groups(stored.events, (event) => event.date);
+  const unknown = groups(open, ({ eventKey: key }) => (events.has(key) ? null : key));
+  const pairs = [...unknown].flatMap(([key, rows]) =>
+    (byDate.get(rows[0]?.event?.date ?? null) ?? []).slice(0, MOST_ALIKE).map((event) => {
+      const rounds = rows.flatMap((row) =>
+        sameRound(row, event).map((twin): [FileMatch, StoredMatch] => [row, twin]),
+      );
+      return { key, event, score: likeness(rounds) };
+    }),
+  );
+  for (const { key, event, score } of pairs.sort((a, b) => b.score - a.score)) {
+    if (score <= 0 || events.has(key) || taken.has(event)) continue;
+    events.set(key, event);
+    taken.add(event);
   }
 
-  for (const match of matches) claim(match, [match]);
-  for (const clue of source === 'own' ? [] : CLUES) {
-    const open = matches.filter((match) => !found.has(match));
-    for (const pair of candidates(open, unclaimed.values(), clue, events)) claim(...pair);
-  }
-  return found;
+  // Each stored match stands for one of the file's at most, so that equal rows both count.
+  const added = open.filter((match) => {
+    const twin = sameRound(match, events.get(match.eventKey)).find(
+      (own) =>
+        unclaimed.has(own.id) && (namesAgree(match, own) !== false || resultsAgree(match, own)),
+    );
+    return !(twin && unclaimed.delete(twin.id));
+  });
+  return { added, events };
 }

@@ -2,6 +2,7 @@ import { startOfDay } from '../days';
 import type { EventDetails } from '../event';
 import { clamp, RANGE } from '../limits';
 import { nameKey } from '../names';
+import { matchOutcome, tally, type Outcome } from '../results';
 import { wordKey } from '../text';
 import { fingerprint } from './fingerprint';
 import type { ResultRow } from './read-rows';
@@ -23,6 +24,10 @@ const NOON = 12;
 /** Two events are one when their name and date are. */
 export function eventKey({ name, date }: Pick<EventDetails, 'name' | 'date'>): string {
   return `${date} ${nameKey(name)}`;
+}
+
+export function outcomeOf({ games, bye }: Pick<ResultRow, 'games' | 'bye'>): Outcome | null {
+  return matchOutcome({ ...tally(games.map((game) => game.outcome)), bye });
 }
 
 /** Counts how often each key has come up. */
@@ -77,8 +82,8 @@ function inOrderOfPlay(rows: PairedRow[]): PairedRow[] {
 
 /**
  * Joins the rows of one match, and gives it an id. Without one in the file, the id comes from what
- * the row says and from its number among equal rows. Spelling, notes and the player's answers in
- * the preview have no part in it, so a later copy of the file yields the same ids.
+ * the row says and from its number among equal rows. Spelling, notes, the score and the player's
+ * answers have no part in it, so a later copy of the file yields the same ids.
  */
 function gather(rows: ResultRow[], source: Sheet['source']): Gathered[] {
   const matches = new Map<string, Gathered>();
@@ -95,7 +100,7 @@ function gather(rows: ResultRow[], source: Sheet['source']): Gathered[] {
       continue;
     }
 
-    const print = fingerprint(`${pairing}${row.games.map((game) => game.outcome)}`);
+    const print = fingerprint(`${pairing}${row.bye ? '' : outcomeOf(row)}`);
     const id = givenId ?? `row-${print}-${occurrence(print)}`;
     const match = { ...row, games: [...row.games], id, eventKey: event };
     matches.set(id, match);

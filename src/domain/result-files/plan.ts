@@ -5,8 +5,8 @@ import type { Format } from '../format';
 import type { Hero } from '../hero';
 import { nameKey } from '../names';
 import { tally, type Tally } from '../results';
-import { findStored, type Events, type StoredMatch } from './already-here';
-import { eventKey, type FileMatch } from './file-matches';
+import { newMatches, type StoredMatch } from './already-here';
+import type { FileMatch } from './file-matches';
 import { findFormat, findTypedFormat, formatInTitle } from './find-format';
 import { fingerprint } from './fingerprint';
 import { heroResolver, type HeroAnswer, type HeroName } from './hero-names';
@@ -42,23 +42,6 @@ export interface Plan {
 export const NO_ANSWERS: Answers = { formatId: null, heroes: {} };
 export const DEFAULT_FORMAT_ID = 'classic-constructed';
 const NEW_FORMAT_MINUTES = 60;
-
-/** The new rounds of an event go where its known rounds are, whatever the player called it there. */
-function newMatches(
-  matches: FileMatch[],
-  source: Sheet['source'],
-  device: OnDevice,
-): { added: FileMatch[]; events: Events } {
-  const events: Events = new Map(device.events.map((event) => [eventKey(event), event]));
-  const byId = new Map<string | null, PlayEvent>(device.events.map((event) => [event.id, event]));
-  const found = findStored(matches, source, device.matches, events);
-
-  for (const [{ eventKey: key }, { eventId }] of found) {
-    const event = byId.get(eventId);
-    if (key && event && !events.has(key)) events.set(key, event);
-  }
-  return { added: matches.filter((match) => !found.has(match)), events };
-}
 
 function gameRecords(
   match: FileMatch,

@@ -123,6 +123,10 @@ function rowReader(sheet: Sheet, order: DateOrder): (row: SheetRow) => ResultRow
     const bye = outcomes === 'bye';
 
     const number = readCount(cell('game'));
+    // A later game takes its row's match note too.
+    if (!isExact && number && number > 1) {
+      within(MAX_LENGTH.note, 'gameNote', `${note('gameNote')}\n${note('note')}`.trim());
+    }
     const games = (bye ? [] : (outcomes ?? (number ? [null] : []))).map((outcome, index) => ({
       outcome,
       number: outcomes && outcomes.length > 1 ? null : number,

@@ -244,6 +244,63 @@ describe('importing again', () => {
     expect((await importResults(services, text)).report.added.matches).toBe(0);
   });
 
+  test('knows the second day of an event, and a round whose opponent has a nickname', async () => {
+    const eventId = await openEvent(services);
+    await logMatch(services, { eventId, round: 1, oppName: 'Viktor' });
+    await logMatch(services, { eventId, round: 2, oppName: 'Speedy' });
+    await logMatch(services, { eventId, round: 3, oppName: 'Mara', day: '2026-10-04' });
+    const rows = ['1,Viktor Novak', '2,Jon Doe', '3,Mara Klein'];
+    const text = [
+      'Round,Opponent,Date,Event,Result',
+      ...rows.map((row) => `${row},2026-10-03,Calling,W`),
+    ];
+    expect((await previewResults(services, text.join('\n'))).plan.alreadyHere).toBe(3);
+  });
+
+  test.each([
+    ['WLW', '', 3],
+    ['WWL', '', 0],
+    ['WL', '', 0],
+    ['WLW', 'Kano', 0],
+  ])(
+    'beside an event of WLW with no names, %s as "%s" has %i rounds here',
+    async (results, hero, here) => {
+      const eventId = await openEvent(services);
+      for (const [index, outcome] of ['win', 'loss', 'win'].entries()) {
+        await logMatch(services, {
+          eventId,
+          round: index + 1,
+          oppName: null,
+          games: [game(outcome)],
+        });
+      }
+      const rows = [...results].map(
+        (result, index) => `2026-10-03,Skirmish,${index + 1},${hero},${result}`,
+      );
+      const { plan } = await previewResults(
+        services,
+        ['Date,Event,Round,My hero,Result', ...rows].join('\n'),
+      );
+      expect(plan.alreadyHere).toBe(here);
+      expect(plan.records.events).toHaveLength(here > 0 ? 0 : 1);
+    },
+  );
+
+  test('a life total in a new row makes no old row new', async () => {
+    const text = 'Date,Result\n2026-10-03,W 2-0';
+    await importResults(services, text);
+    expect((await importResults(services, `${text}\n2026-10-04,W 12-0`)).report.added.matches).toBe(
+      1,
+    );
+  });
+
+  test('a later game whose notes are too long together is listed', async () => {
+    const long = 'x'.repeat(1500);
+    const text = `Date,Game,Result,Game note,Match note\n2026-10-03,1,W,,\n2026-10-03,2,W,${long},${long}`;
+    const { unreadable } = await importResults(services, text);
+    expect(unreadable).toMatchObject([{ place: 3, problem: { kind: 'tooLong' } }]);
+  });
+
   test('a date without its year is told apart from what is no date', async () => {
     const dates = ['2026-10-03', '3 Oct', '17.10.', 'soon'];
     const text = ['Date,Result', ...dates.map((date) => `${date},W`)].join('\n');
