@@ -25,6 +25,7 @@ const NOT_COMMANDS = [
   'keepTime',
   'openResults',
   'previewFile',
+  'readHomeAhead',
   'tryAlarm',
   'write',
 ];

@@ -31,7 +31,7 @@ export function usePages<Item>(
       queryFn: async ({ pageParam }) => {
         const after = pageParam as Item | undefined;
         const limit = after ? PAGE_SIZE.later : PAGE_SIZE.first;
-        const items = await read(db, limit, after);
+        const items = await db.connection().execute((own) => read(own, limit, after));
         return { hash, items, last: items[limit - 1] };
       },
       initialPageParam: undefined as unknown,

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { isEmpty } from '@/domain/backup/report';
 import { useFormats } from '@/i18n/formats';
 import { mergeFile, replaceWithFile, type Preview } from '@/services/backup/import';
+import { usePicked } from '@/services/backup/picked';
 import { useServices } from '@/services/services';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -20,6 +21,7 @@ export function BackupImport({ preview }: { preview: Preview }): ReactNode {
   const { t } = useTranslation();
   const services = useServices();
   const confirm = useConfirm();
+  const { isSafetyCopy } = usePicked();
   const { run, screen } = useImportRun();
   const [takeGuideIds, setTakeGuideIds] = useState<string[]>([]);
   const { header, merge, onDevice } = preview;
@@ -33,7 +35,9 @@ export function BackupImport({ preview }: { preview: Preview }): ReactNode {
     };
     if (hasData && !(await confirm(question))) return;
     const message = hasData ? t('import.result.safetyCopy') : undefined;
-    await run((onProgress) => replaceWithFile(services, preview, onProgress), { message });
+    await run((onProgress) => replaceWithFile(services, preview, { onProgress, isSafetyCopy }), {
+      message,
+    });
   }
 
   if (screen) return screen;
@@ -54,7 +58,9 @@ export function BackupImport({ preview }: { preview: Preview }): ReactNode {
         testID="import-merge"
         kind={isMove ? 'secondary' : 'primary'}
         label={t('import.merge')}
-        onPress={() => run((onProgress) => mergeFile(services, { takeGuideIds, onProgress }))}
+        onPress={() =>
+          run((onProgress) => mergeFile(services, { takeGuideIds, onProgress, isSafetyCopy }))
+        }
       />
     </Inline>
   );

@@ -40,7 +40,7 @@ test('the log is emptied after every import, and kept short again, also after a 
   expect(sqlite.raw.prepare('PRAGMA wal_autocheckpoint').get().wal_autocheckpoint).toBe(1000);
 });
 
-test('matches from a backup count as backed up, and those from a sheet do not', async () => {
+test('matches from a backup count as backed up, and those from a sheet or a safety copy do not', async () => {
   const services = await open();
   const backedUp = async () => (await readStatus(services.db)).remindedAtMatches;
   await importResults(services, 'Date,Result\n2026-10-03,Win');
@@ -49,6 +49,8 @@ test('matches from a backup count as backed up, and those from a sheet do not', 
   expect(await backedUp()).toBe(3);
   await replace(services, backup());
   expect(await backedUp()).toBe(3);
+  await replaceWithFile(services, await preview(services, backup()), { isSafetyCopy: true });
+  expect(await backedUp()).toBe(0);
 });
 
 describe('a merge', () => {

@@ -27,6 +27,12 @@ export interface Preview {
   merge: ImportReport;
 }
 
+interface ImportOptions {
+  onProgress?: OnProgress;
+  /** It never left the device, so its matches are not backed up. */
+  isSafetyCopy?: boolean;
+}
+
 const RECORDS_PER_BATCH = 1000;
 
 /** The part of a replace's progress that writing the safety copy takes. */
@@ -104,16 +110,17 @@ async function applyStaged(
 
 export function mergeFile(
   services: Services,
-  options: { takeGuideIds?: string[]; onProgress?: OnProgress } = {},
+  options: ImportOptions & { takeGuideIds?: string[] } = {},
 ): Promise<ImportReport> {
   const now = services.device.clock.now();
   return applyStaged(services, async (db) => {
     const before = await countMatches(db, {});
     const report = await mergeStaged(db, { ...options, now });
-    // What came from a backup is in one, and brings the reminder no nearer.
+    // What came from an exported file is backed up, and brings the reminder no nearer.
     const gained = (await countMatches(db, {})) - before;
     const { remindedAtMatches } = await readStatus(db);
-    if (gained > 0) await changeStatus(db, { remindedAtMatches: remindedAtMatches + gained });
+    if (gained > 0 && !options.isSafetyCopy)
+      await changeStatus(db, { remindedAtMatches: remindedAtMatches + gained });
     return report;
   });
 }
@@ -134,7 +141,7 @@ async function keepSafetyCopy(services: Services, db: Db, onProgress: OnProgress
 export async function replaceWithFile(
   services: Services,
   { header }: Preview,
-  onProgress: OnProgress = () => undefined,
+  { onProgress = () => undefined, isSafetyCopy }: ImportOptions = {},
 ): Promise<ImportReport> {
   try {
     const report = await applyStaged(services, async (db) => {
@@ -145,7 +152,7 @@ export async function replaceWithFile(
         now: services.device.clock.now(),
         onProgress: (done) => onProgress(share + done * (1 - share)),
       });
-      await changeStatus(db, { remindedAtMatches: await countMatches(db, {}) });
+      await changeStatus(db, { remindedAtMatches: isSafetyCopy ? 0 : await countMatches(db, {}) });
       return replaced;
     });
     services.filter.setState({}, true);
