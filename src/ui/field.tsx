@@ -1,4 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { announce } from './announce';
 import { Inline, Stack } from './stack';
 import { Text } from './text';
@@ -11,13 +12,15 @@ export interface FieldProps {
   hint?: string;
 }
 
-/** The role is a live region only in a browser; Android needs `aria-live` to read it out. */
+/** The role is a live region only in a browser; Android needs `aria-live`, and on a View. */
 export function FieldError({ message }: { message: string }): ReactNode {
   useEffect(() => announce(message), [message]);
   return (
-    <Text role="alert" aria-live="assertive" variant="caption" tone="bad">
-      {message}
-    </Text>
+    <View role="alert" aria-live="assertive">
+      <Text variant="caption" tone="bad">
+        {message}
+      </Text>
+    </View>
   );
 }
 

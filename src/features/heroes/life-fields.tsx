@@ -6,7 +6,7 @@ import { FormField, useProblemText } from '@/components/form-field';
 import type { Format } from '@/domain/format';
 import type { HeroDetails } from '@/domain/hero';
 import type { HeroInput } from '@/domain/hero-form';
-import { useFieldStyles } from '@/ui/field';
+import { useFieldStyles, FieldError } from '@/ui/field';
 import { useRowStyles } from '@/ui/row';
 import { Section } from '@/ui/section';
 import { Stack } from '@/ui/stack';
@@ -30,11 +30,7 @@ function FormatLife(props: { control: HeroControl; format: Format; index: number
     <View style={row}>
       <Stack grow>
         <Text variant="strong">{format.name}</Text>
-        {error && (
-          <Text role="alert" variant="caption" tone="bad">
-            {error}
-          </Text>
-        )}
+        {error && <FieldError message={error} />}
       </Stack>
       <Input
         ref={ref}

@@ -108,9 +108,11 @@ function Controls(): ReactNode {
       </Stack>
       <FilterBar />
       <Inline wrap style={styles.count}>
-        <Text testID="match-count" aria-live="polite" variant="strong" tone="muted">
-          {count === undefined ? '' : t('terms.matches', { count })}
-        </Text>
+        <Stack aria-live="polite">
+          <Text testID="match-count" variant="strong" tone="muted">
+            {count === undefined ? '' : t('terms.matches', { count })}
+          </Text>
+        </Stack>
         <LogResultButton />
       </Inline>
     </Stack>

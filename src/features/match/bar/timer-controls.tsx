@@ -92,16 +92,11 @@ export function TimerControls({ kind, tight, onAdjust }: Props): ReactNode {
         />
       </View>
       {phase === 'overtime' && (
-        <Text
-          role="alert"
-          aria-live="assertive"
-          variant="micro"
-          tone="onFill"
-          centered
-          style={styles.reminder}
-        >
-          {t('timer.reminder')}
-        </Text>
+        <View role="alert" aria-live="assertive" style={styles.reminder}>
+          <Text variant="micro" tone="onFill" centered>
+            {t('timer.reminder')}
+          </Text>
+        </View>
       )}
     </View>
   );
