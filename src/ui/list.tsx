@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { SIZE, SPACE } from './theme';
 import { useIsLaidOut } from './use-laid-out';
 
@@ -45,7 +45,8 @@ export function List<Item>(given: Props<Item>): ReactNode {
       ListEmptyComponent={empty}
       onEndReached={props.onEndReached}
       onEndReachedThreshold={2}
-      keyboardShouldPersistTaps="handled"
+      // In a browser the library would hand it to a div.
+      keyboardShouldPersistTaps={Platform.OS === 'web' ? undefined : 'handled'}
       style={styles.list}
       contentContainerStyle={CONTENT}
     />
