@@ -46,7 +46,7 @@ export function List<Item>(given: Props<Item>): ReactNode {
       onEndReached={props.onEndReached}
       onEndReachedThreshold={2}
       // In a browser the library would hand it to a div.
-      keyboardShouldPersistTaps={Platform.OS === 'web' ? undefined : 'handled'}
+      {...(Platform.OS !== 'web' && { keyboardShouldPersistTaps: 'handled' })}
       style={styles.list}
       contentContainerStyle={CONTENT}
     />
