@@ -34,7 +34,7 @@ type Topic = keyof typeof SHEETS;
 /** A phone swipes through them. A large screen may have only a mouse, and has the room. */
 function Topics({ children }: { children: ReactNode }): ReactNode {
   return useRoom() === 'large' ? (
-    <Inline wrap inset>
+    <Inline wrap inset gap="xs">
       {children}
     </Inline>
   ) : (
