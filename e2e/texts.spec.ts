@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import Papa from 'papaparse';
 import { MAX_LENGTH } from '../src/domain/limits';
-import { chooseFile, exportBackup, importBackup } from './support/backup';
+import { chooseFile, exportBackup, exportCsv, importBackup } from './support/backup';
 import { pickHero } from './support/play';
 import { createEvent } from './support/record';
 import { storedRows } from './support/stored';
@@ -118,7 +118,7 @@ async function deleteAll(page: Page) {
   await expect.poll(() => storedRows(page)).toMatchObject({ matches: [] });
 }
 
-test('every text survives storage, search, export and import', async ({ page }, info) => {
+test('every text survives storage, search, export and import', async ({ page }) => {
   const guides = [{ text: TEXT.guide }];
   await page.goto('/');
   await typeEverything(page);
@@ -129,10 +129,7 @@ test('every text survives storage, search, export and import', async ({ page }, 
   });
   await expectFound(page);
 
-  const download = page.waitForEvent('download');
-  await tap(page, 'export-csv');
-  const csv = info.outputPath('games.csv');
-  await (await download).saveAs(csv);
+  const csv = await exportCsv(page);
   const [, cells] = Papa.parse(readFileSync(csv, 'utf8')).data;
   for (const text of [TEXT.hero, TEXT.format, TEXT.event, TEXT.opponent, TEXT.gameNote]) {
     expect(cells).toContain(`'${text}`);

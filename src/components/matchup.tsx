@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Matchup } from '@/domain/guide';
+import { findHero } from '@/domain/hero';
 import { useHero, useLive } from '@/services/live';
 import { ClassMark } from './hero-mark';
 import { useHeroText } from './hero-text';
@@ -16,7 +17,7 @@ export function useMatchupTitle(): (against: Against) => string {
   return ({ oppHeroId, oppClass }) => {
     if (oppClass !== null) return t('terms.versus', { name: heroText.className(oppClass) });
     if (oppHeroId === null) return t('guideSheet.anyone');
-    const theirs = heroes.find((hero) => hero.id === oppHeroId) ?? null;
+    const theirs = findHero(heroes, oppHeroId);
     return t('terms.versus', { name: heroText.name(theirs) });
   };
 }

@@ -28,6 +28,14 @@ export function matchOutcome(match: Tally & { bye?: boolean }): Outcome | null {
   return match.wins > match.losses ? 'win' : 'loss';
 }
 
+/** The same, for a match whose games are not counted yet. */
+export function outcomeOf(match: {
+  games: { outcome: Outcome | null }[];
+  bye?: boolean;
+}): Outcome | null {
+  return matchOutcome({ ...tally(match.games.map((game) => game.outcome)), bye: match.bye });
+}
+
 /** As players say it: 3-1, or 3-1-1 with draws. */
 export function recordText(record: Tally): string {
   return record.draws > 0 ? fullRecordText(record) : `${record.wins}-${record.losses}`;

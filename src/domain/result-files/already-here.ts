@@ -4,8 +4,8 @@
  */
 import type { PlayEvent } from '../event';
 import { nameKey } from '../names';
-import { matchOutcome, type Tally } from '../results';
-import { eventKey, outcomeOf, type FileMatch } from './file-matches';
+import { matchOutcome, outcomeOf, type Tally } from '../results';
+import { eventKey, type FileMatch } from './file-matches';
 import type { Sheet } from './sheet';
 
 export interface StoredMatch extends Tally {

@@ -2,7 +2,7 @@ import { startOfDay } from '../days';
 import type { EventDetails } from '../event';
 import { clamp, RANGE } from '../limits';
 import { nameKey } from '../names';
-import { matchOutcome, tally, type Outcome } from '../results';
+import { outcomeOf } from '../results';
 import { wordKey } from '../text';
 import { fingerprint } from './fingerprint';
 import type { ResultRow } from './read-rows';
@@ -24,10 +24,6 @@ const NOON = 12;
 /** Two events are one when their name and date are. */
 export function eventKey({ name, date }: Pick<EventDetails, 'name' | 'date'>): string {
   return `${date} ${nameKey(name)}`;
-}
-
-export function outcomeOf({ games, bye }: Pick<ResultRow, 'games' | 'bye'>): Outcome | null {
-  return matchOutcome({ ...tally(games.map((game) => game.outcome)), bye });
 }
 
 /** Counts how often each key has come up. */

@@ -8,6 +8,7 @@ import {
   type GuideAddress,
   type GuideDraft,
 } from '@/domain/guide';
+import { findHero } from '@/domain/hero';
 import { matcher } from '@/domain/text';
 import { useFormats } from '@/i18n/formats';
 import { useLive } from '@/services/live';
@@ -50,7 +51,7 @@ export function useGuideGroups(
 
   function draftEntry({ address, input }: GuideDraft): GuideEntry {
     const matchup = matchupOf(input);
-    const mine = heroes.find((hero) => hero.id === input.myHeroId);
+    const mine = findHero(heroes, input.myHeroId);
     const title = mine && matchup ? `${mine.name} ${titleOf(matchup)}` : t('guides.new');
     const leading = <MatchupMark against={matchup ?? address} />;
     const row = { testID: 'guide-draft', title, detail: excerpt(input.text), leading };

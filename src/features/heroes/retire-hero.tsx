@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeroSheet } from '@/components/hero-field';
 import type { Finish } from '@/components/use-finish';
-import { catalogTwin, type Hero } from '@/domain/hero';
+import { catalogTwin, findHero, type Hero } from '@/domain/hero';
 import { deleteHero, mergeHero, useHeroUse } from '@/services/heroes';
 import { useLive } from '@/services/live';
 import { useConfirm } from '@/ui/confirm';
@@ -29,7 +29,7 @@ export function RetireHero({ hero, finish, onRename }: Props): ReactNode {
   const twin = catalogTwin(hero, heroes);
 
   async function merge(intoId: string | null): Promise<void> {
-    const into = heroes.find(({ id }) => id === intoId);
+    const into = findHero(heroes, intoId);
     if (!into) return;
     const names = { from: hero.name, into: into.name };
     const question = { title: t('heroes.mergeTitle'), message: t('heroes.mergeMessage', names) };

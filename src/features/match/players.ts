@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { classLook } from '@/components/class-look';
+import { findHero } from '@/domain/hero';
 import { SIDES } from '@/domain/results';
 import type { TableKind } from '@/domain/table';
 import { useLive } from '@/services/live';
@@ -27,7 +28,7 @@ export function usePlayers(kind: TableKind): Player[] {
   );
 
   return useMemo(() => {
-    const seated = (heroIds ?? []).map((id) => heroes.find((hero) => hero.id === id));
+    const seated = (heroIds ?? []).map((id) => findHero(heroes, id));
     const looks = seated.map((hero) => hero && classLook(hero.classes[0]));
 
     return panelColors(looks.map((look) => look?.color ?? null)).map((color, seat) => {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { OutcomeMark } from '@/components/outcome';
 import type { BackupRecord } from '@/domain/backup/records';
 import type { OnDevice, Plan } from '@/domain/result-files/plan';
-import { matchOutcome, tally } from '@/domain/results';
+import { outcomeOf } from '@/domain/results';
 import { useFormats } from '@/i18n/formats';
 import { Row } from '@/ui/row';
 import { Section } from '@/ui/section';
@@ -27,7 +27,7 @@ export function FirstMatches({ records, device }: Props): ReactNode {
 
   function row(match: BackupRecord<'matches'>): ReactNode {
     const games = records.games.filter((game) => game.matchId === match.id);
-    const outcome = matchOutcome({ ...tally(games.map((game) => game.outcome)), bye: match.bye });
+    const outcome = outcomeOf({ games, bye: match.bye });
     const theirs = nameOf('heroes', match.oppHeroId);
     const rival = theirs ?? match.oppName ?? t('terms.unknownHero');
     const details = [

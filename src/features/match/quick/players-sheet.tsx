@@ -9,7 +9,7 @@ import { HeroField } from '@/components/hero-field';
 import { useCommand } from '@/components/use-command';
 import { useGuardedClose } from '@/components/use-leave-guard';
 import { nameField, numberField, optionalField } from '@/domain/fields';
-import { printedLife } from '@/domain/hero';
+import { findHero, printedLife } from '@/domain/hero';
 import { RANGE } from '@/domain/limits';
 import { fitsLog, hasChanges, PLAIN_SEAT, type SeatSetup } from '@/domain/table';
 import { useLive } from '@/services/live';
@@ -63,7 +63,7 @@ export function PlayersSheet({ onClose }: { onClose: () => void }): ReactNode {
   }
 
   function takeLifeFrom(heroId: string | null, seat: number): void {
-    const hero = heroes.find(({ id }) => id === heroId);
+    const hero = findHero(heroes, heroId);
     const life = hero && printedLife(hero);
     if (life) setValue(`seats.${seat}.startLife`, String(life), { shouldValidate: true });
   }
